@@ -1,0 +1,3 @@
+import { createAuthRoutes } from './auth.routes.js';
+
+export default { routes: createAuthRoutes };

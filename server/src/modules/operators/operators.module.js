@@ -1,0 +1,3 @@
+import { operatorRoutes } from './operators.routes.js';
+
+export default { routes: operatorRoutes };

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { integerField, rejectField, timeField } from '../../shared/http/fields.js';
+import { msisdnField } from '../operators/operators.dto.js';
+import { ON_NET_OPERATOR, OPERATORS } from '../operators/operators.service.js';
+import { transactionDto } from '../transactions/transactions.dto.js';
+import { PACK_BUILDER } from './custom-packs.service.js';
+import { packErrors } from './packs.errors.js';
+
+const MAX_PRICE_MMK = 1_000_000;
+const VALIDITY_DAYS = PACK_BUILDER.pricing.validityRates.map((rate) => rate.validityDays);
+
+const packIdField = () => z.string().regex(/^[\w-]{1,64}$/);
+
+function steppedField({ max, step }) {
+  return integerField({ min: 0, max }).transform((value, zodContext) =>
+    value % step === 0 ? value : rejectField(zodContext, packErrors.CUSTOM_PACK_STEP({ step })),
+  );
+}
+
+export const customPackBody = z.strictObject({
+  dataMB: steppedField(PACK_BUILDER.dataMB),
+  voiceMin: steppedField(PACK_BUILDER.voiceMin),
+  validityDays: integerField({ min: 1, max: Math.max(...VALIDITY_DAYS) }).refine(
+    (days) => VALIDITY_DAYS.includes(days),
+    `must be one of ${VALIDITY_DAYS.join(', ')}`,
+  ),
+});
+
+export const catalogQuery = z.strictObject({
+  operator: z.enum(OPERATORS).default(ON_NET_OPERATOR),
+});
+
+export const purchaseBody = z
+  .strictObject({
+    msisdn: msisdnField().optional(),
+    packId: packIdField().optional(),
+    customPack: customPackBody.optional(),
+    paymentSource: z.literal('main'),
+    expectedPriceMMK: integerField({ min: 0, max: MAX_PRICE_MMK }),
+  })
+  .refine(
+    ({ packId, customPack }) => [packId, customPack].filter(Boolean).length === 1,
+    'must have exactly one of packId and customPack',
+  );
+
+export const quoteDto = z
+  .object({ dataMB: z.int(), voiceMin: z.int(), validityDays: z.int(), priceMMK: z.int() })
+  .meta({ id: 'CustomPackQuote' });
+
+export const packDto = z
+  .object({
+    ...quoteDto.shape,
+    id: z.string().nullable(),
+    operator: z.enum(OPERATORS),
+    name: z.string(),
+    nameMy: z.string(),
+    type: z.enum(['data', 'voice', 'combo']),
+    sms: z.int(),
+  })
+  .meta({ id: 'Pack' });
+
+export const purchaseDto = transactionDto.extend({
+  pack: packDto,
+  packExpiresAt: timeField().optional(),
+});
+
+const rangeDto = z.object({ max: z.int(), step: z.int() });
+
+export const packBuilderDto = z.object({
+  dataMB: rangeDto,
+  voiceMin: rangeDto,
+  pricing: z.object({
+    perMbMMK: z.number(),
+    perMinuteMMK: z.number(),
+    stepMMK: z.int(),
+    validityRates: z.array(z.object({ validityDays: z.int(), percent: z.int() })),
+  }),
+});

@@ -1,0 +1,3 @@
+export default {
+  jobs: { sendSms: (context, message) => context.gateways.sms.sendSms(message) },
+};

@@ -1,0 +1,3 @@
+import { subscriptionRoutes } from './subscriptions.routes.js';
+
+export default { routes: subscriptionRoutes };

@@ -1,0 +1,3 @@
+import { transactionRoutes } from './transactions.routes.js';
+
+export default { routes: transactionRoutes };

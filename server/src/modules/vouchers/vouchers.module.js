@@ -1,0 +1,3 @@
+import { voucherRoutes } from './vouchers.routes.js';
+
+export default { routes: voucherRoutes };

@@ -1,0 +1,10 @@
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moneyColumn, sequenceColumn, timeColumn } from '../../shared/db/columns.js';
+
+export const vouchers = pgTable('vouchers', {
+  serial: sequenceColumn().primaryKey(),
+  pinHash: text().notNull().unique('vouchers_pin_hash_unique'),
+  valueMMK: moneyColumn('value_mmk').notNull(),
+  createdAt: timeColumn().notNull(),
+  transactionId: uuid(),
+});

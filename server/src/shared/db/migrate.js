@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../drizzle', import.meta.url));
+
+/** Applies the application's migrations and those of the job queue. */
+export async function migrateDatabase(db) {
+  await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  await runMigrations({ pgPool: db.$client });
+}

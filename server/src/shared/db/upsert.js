@@ -1,0 +1,21 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+const CHUNK_ROW_COUNT = 1000;
+
+/** Inserts `rows`; where `keyColumn` matches a stored row, overwrites the fields that `rows` have. */
+export async function upsertRows(db, table, keyColumn, rows) {
+  if (rows.length === 0) return;
+
+  const columns = getTableColumns(table);
+  const set = Object.fromEntries(
+    Object.keys(rows[0]).map((field) => {
+      const { name, keyAsName } = columns[field];
+      return [field, sql`excluded.${sql.identifier(keyAsName ? toSnakeCase(name) : name)}`];
+    }),
+  );
+  for (let index = 0; index < rows.length; index += CHUNK_ROW_COUNT) {
+    const chunk = rows.slice(index, index + CHUNK_ROW_COUNT);
+    await db.insert(table).values(chunk).onConflictDoUpdate({ target: keyColumn, set });
+  }
+}

@@ -1,0 +1,26 @@
+import { httpErrors } from './http.errors.js';
+
+/** The API key roles that each staff `access` level admits. */
+export const ROLES_BY_ACCESS = {
+  admin: ['admin'],
+  agent: ['admin', 'agent'],
+  network: ['network'],
+};
+
+export const isStaffPath = (path) => /^\/(admin|network)\//.test(path);
+
+/**
+ * Resolves the caller of a route. `access` is `public`, `optional` (a session if a token is sent),
+ * `subscriber`, or a key of ROLES_BY_ACCESS.
+ */
+export async function authenticateRequest(context, authenticators, access, request) {
+  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (access === 'public' || (access === 'optional' && !token)) return undefined;
+
+  const roles = ROLES_BY_ACCESS[access];
+  const findActor = roles ? authenticators.findStaffActor : authenticators.findSubscriberActor;
+  const actor = token && (await findActor(context, token));
+  if (!actor) throw httpErrors.UNAUTHENTICATED();
+  if (roles && !roles.includes(actor.role)) throw httpErrors.ROLE_FORBIDDEN({ role: actor.role });
+  return actor;
+}

@@ -1,0 +1,92 @@
+import { HOUR_MS } from '../src/contract/myanmar-time.js';
+import { countOutcomes, runConcurrently } from './support/concurrency.js';
+import { createVoucherOrder } from './support/orders.js';
+import { useTestServer } from './support/test-server.js';
+
+const server = useTestServer();
+
+const WRONG_ORDER = { paymentSource: 'voucher', voucherPin: '1111222233334444' };
+
+test('a card from a staff batch raises the main balance by its value', async () => {
+  const admin = await server.createStaffClient('admin');
+  const subscriber = await server.createSubscriber({ mainMMK: 1000 });
+  const batch = await admin.post('/admin/voucher-batches', { valueMMK: 5000, voucherCount: 2 });
+  const { voucherPin } = batch.body.items[1];
+
+  const response = await subscriber.pay('/topups', { paymentSource: 'voucher', voucherPin });
+
+  expect(response.body).toMatchObject({ kind: 'topup', amountMMK: 5000, mainBalanceMMK: 6000 });
+});
+
+test('a top-up makes the main balance valid for 180 days', async () => {
+  const subscriber = await server.createSubscriber();
+
+  await subscriber.pay('/topups', await createVoucherOrder(server, 1000));
+
+  expect((await subscriber.getBalance()).expiresAt).toBe('2027-07-10T03:00:00.000Z');
+});
+
+test('one of 50 subscribers who race for a card redeems it', async () => {
+  const subscribers = await runConcurrently(50, () => server.createSubscriber());
+  const order = await createVoucherOrder(server, 5000);
+
+  const responses = await Promise.all(
+    subscribers.map((subscriber) => subscriber.pay('/topups', order)),
+  );
+
+  expect(countOutcomes(responses)).toEqual({ OK: 1, VOUCHER_USED: 49 });
+});
+
+test("a receipt for another subscriber's number has no balance", async () => {
+  const payer = await server.createSubscriber();
+  const recipient = await server.createSubscriber({ mainMMK: 7000 });
+
+  const response = await payer.pay(
+    '/topups',
+    await createVoucherOrder(server, 1000, { msisdn: recipient.msisdn }),
+  );
+
+  expect(response.body).not.toHaveProperty('mainBalanceMMK');
+  expect((await recipient.getBalance()).mainMMK).toBe(8000);
+});
+
+test("a card that is refused for another operator's number stays unused", async () => {
+  const subscriber = await server.createSubscriber();
+  const order = await createVoucherOrder(server, 1000);
+  await subscriber.pay('/topups', { ...order, msisdn: '09791230456' }).expect(422);
+
+  const response = await subscriber.pay('/topups', order);
+
+  expect(response.body.status).toBe('success');
+});
+
+describe('wrong card PINs', () => {
+  test('block a valid card after the fifth', async () => {
+    const subscriber = await server.createSubscriber();
+    await runConcurrently(5, () => subscriber.pay('/topups', WRONG_ORDER));
+
+    const response = await subscriber.pay('/topups', await createVoucherOrder(server, 1000));
+
+    expect([response.status, response.body.retryAfter]).toEqual([423, 3600]);
+  });
+
+  test('stop blocking after an hour', async () => {
+    const subscriber = await server.createSubscriber();
+    await runConcurrently(5, () => subscriber.pay('/topups', WRONG_ORDER));
+    server.clock.advance(HOUR_MS);
+
+    const response = await subscriber.pay('/topups', await createVoucherOrder(server, 1000));
+
+    expect(response.body.status).toBe('success');
+  });
+
+  test('stay counted after a valid card', async () => {
+    const subscriber = await server.createSubscriber();
+    await runConcurrently(4, () => subscriber.pay('/topups', WRONG_ORDER));
+    await subscriber.pay('/topups', await createVoucherOrder(server, 1000));
+
+    const response = await subscriber.pay('/topups', WRONG_ORDER);
+
+    expect(response.status).toBe(423);
+  });
+});
