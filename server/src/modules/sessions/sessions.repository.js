@@ -22,3 +22,7 @@ export async function insertSession(db, values) {
 export async function deleteSession(db, id) {
   await db.delete(sessions).where(eq(sessions.id, id));
 }
+
+export async function deleteSessionsBySubscription(db, subscriptionId) {
+  await db.delete(sessions).where(eq(sessions.subscriptionId, subscriptionId));
+}

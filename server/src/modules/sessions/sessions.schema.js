@@ -13,8 +13,14 @@ export const sessions = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     subscriptionId: uuid().notNull(),
     msisdn: text().notNull(),
+    deviceName: text(),
     createdAt: timeColumn().notNull(),
+    // Null until the first use that is an hour or more after createdAt.
+    lastUsedAt: timeColumn(),
     expiresAt: timeColumn().notNull(),
   },
-  (table) => [index('sessions_user_index').on(table.userId)],
+  (table) => [
+    index('sessions_user_index').on(table.userId),
+    index('sessions_subscription_index').on(table.subscriptionId),
+  ],
 );

@@ -27,3 +27,7 @@ export function findSubscriberActor(context, token) {
 export function revokeSession(context, sessionId) {
   return repository.deleteSession(context.db, sessionId);
 }
+
+export function revokeAllSessions(context, { subscription }) {
+  return repository.deleteSessionsBySubscription(context.db, subscription.id);
+}

@@ -37,3 +37,12 @@ export async function updateSubscription(db, id, values) {
     .returning();
   return row;
 }
+
+export async function lockActiveSubscription(db, msisdn) {
+  const [row] = await db
+    .select()
+    .from(subscriptions)
+    .where(and(eq(subscriptions.msisdn, msisdn), isActive))
+    .for('no key update');
+  return row;
+}

@@ -1,6 +1,10 @@
 import { msisdnParams } from '../operators/operators.dto.js';
 import { presentSubscription, provisionBody, subscriptionDto } from './subscriptions.dto.js';
-import { provisionSubscription } from './subscriptions.service.js';
+import {
+  provisionSubscription,
+  recordSimSwap,
+  terminateSubscription,
+} from './subscriptions.service.js';
 
 export const subscriptionRoutes = [
   {
@@ -13,5 +17,21 @@ export const subscriptionRoutes = [
     response: subscriptionDto,
     handle: async (context, { params, body }) =>
       presentSubscription(await provisionSubscription(context, { ...params, ...body })),
+  },
+  {
+    method: 'post',
+    path: '/network/subscribers/{msisdn}/sim-swaps',
+    summary: 'Report a SIM swap, which revokes the sessions of the number and the links to it',
+    access: 'network',
+    params: msisdnParams,
+    handle: (context, { params }) => recordSimSwap(context, params.msisdn),
+  },
+  {
+    method: 'delete',
+    path: '/network/subscribers/{msisdn}',
+    summary: 'Terminate a subscription; the next holder of the number starts empty',
+    access: 'network',
+    params: msisdnParams,
+    handle: (context, { params }) => terminateSubscription(context, params.msisdn),
   },
 ];

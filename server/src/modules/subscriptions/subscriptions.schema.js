@@ -10,6 +10,7 @@ export const subscriptions = pgTable(
     msisdn: text().notNull(),
     language: text().notNull().default('my'),
     activatedAt: timeColumn().notNull(),
+    simSwappedAt: timeColumn(),
     terminatedAt: timeColumn(),
   },
   (table) => [

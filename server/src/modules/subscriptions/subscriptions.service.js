@@ -47,3 +47,32 @@ export function provisionSubscription(context, { msisdn, activatedAt }) {
 export function setSubscriptionLanguage(context, subscriptionId, language) {
   return repository.updateSubscription(context.db, subscriptionId, { language });
 }
+
+/** Like getActiveSubscription, and defers a SIM swap or a termination until the transaction ends. */
+export async function lockActiveSubscription(context, msisdn) {
+  assertOnNet(context, msisdn);
+  const subscription = await repository.lockActiveSubscription(context.db, msisdn);
+  if (!subscription) throw subscriptionErrors.SUBSCRIPTION_NOT_FOUND({ msisdn });
+  return subscription;
+}
+
+function applyNetworkEvent(context, msisdn, eventName, values) {
+  return runTransaction(context, async (context) => {
+    const { id } = await lockActiveSubscription(context, msisdn);
+    const subscription = await repository.updateSubscription(context.db, id, values);
+    await emitEvent(context, eventName, { subscription });
+    return subscription;
+  });
+}
+
+/** Records that the number moved to another SIM. Listeners end whatever the old SIM authorized. */
+export function recordSimSwap(context, msisdn) {
+  const simSwappedAt = context.clock.now();
+  return applyNetworkEvent(context, msisdn, 'subscription.simSwapped', { simSwappedAt });
+}
+
+/** Ends the number's active subscription, which frees the number for a new holder. */
+export function terminateSubscription(context, msisdn) {
+  const terminatedAt = context.clock.now();
+  return applyNetworkEvent(context, msisdn, 'subscription.terminated', { terminatedAt });
+}

@@ -1,4 +1,5 @@
 import { runTransaction } from '../../shared/db/database.js';
+import { httpErrors } from '../../shared/http/http.errors.js';
 import { emitEvent } from '../../shared/modules.js';
 import { combineSections } from '../../shared/sections.js';
 import {
@@ -9,6 +10,15 @@ import * as repository from './users.repository.js';
 
 export function findUser(context, subscriptionId) {
   return repository.selectUserBySubscription(context.db, subscriptionId);
+}
+
+export function findUserById(context, userId) {
+  return repository.selectUser(context.db, userId);
+}
+
+/** Serializes the transactions that change one user's lists, so that their limits hold. */
+export async function lockUser(context, userId) {
+  if (!(await repository.lockUser(context.db, userId))) throw httpErrors.UNAUTHENTICATED();
 }
 
 export async function findOrCreateUser(context, subscriptionId) {
@@ -42,5 +52,17 @@ export function updateProfile(context, actor, { name, language }) {
     if (name !== undefined)
       await repository.updateUser(context.db, actor.userId, { name: name || null });
     if (language) await setSubscriptionLanguage(context, actor.subscriptionId, language);
+  });
+}
+
+/**
+ * Erases the app account and keeps the subscription and the ledger. A `user.deleting` listener
+ * erases its module's personal data, or throws an ApiError to refuse.
+ */
+export function deleteUser(context, actor) {
+  return runTransaction(context, async (context) => {
+    await lockUser(context, actor.userId);
+    await emitEvent(context, 'user.deleting', { actor });
+    await repository.deleteUser(context.db, actor.userId);
   });
 }
