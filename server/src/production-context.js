@@ -1,4 +1,5 @@
 import { createMailGateway } from './gateways/mail.gateway.js';
+import { createRechargeGateway } from './gateways/recharge.gateway.js';
 import { createSmsGateway } from './gateways/sms.gateway.js';
 import { systemClock } from './shared/clock.js';
 import { parseServerConfig, readEnv } from './shared/config.js';
@@ -13,7 +14,11 @@ export async function createProductionContext() {
     config,
     logger: createLogger(config),
     clock: systemClock,
-    gateways: { sms: createSmsGateway(config), mail: createMailGateway(config) },
+    gateways: {
+      sms: createSmsGateway(config),
+      mail: createMailGateway(config),
+      recharge: createRechargeGateway(config),
+    },
     modules: await loadModules(),
   });
 }

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+const responseSchema = z.object({
+  id: z.string(),
+  status: z.enum(['pending', 'success', 'failed']),
+});
+
+/** fetch refuses a URL with credentials, so they move to a Basic Authorization header. */
+function parseGatewayUrl(gatewayUrl) {
+  const { origin, pathname, username, password } = new URL(gatewayUrl);
+  const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`));
+  return {
+    baseUrl: `${origin}${pathname.replace(/\/$/, '')}`,
+    authHeaders: username ? { Authorization: `Basic ${credentials.toString('base64')}` } : {},
+  };
+}
+
+/**
+ * A client for the contract in docs/recharge-gateway.md. Each method resolves to `pending`, `success`
+ * or `failed`, and rejects when the outcome is unknown.
+ */
+export function createRechargeGateway(config, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+  const { baseUrl, authHeaders } = parseGatewayUrl(config.RECHARGE_GATEWAY_URL);
+
+  async function requestStatus(method, id, order) {
+    const response = await fetch(`${baseUrl}/recharges/${id}`, {
+      method,
+      headers: { ...authHeaders, 'Content-Type': 'application/json' },
+      body: JSON.stringify(order),
+      redirect: 'error',
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    if (!response.ok) {
+      await response.body?.cancel();
+      throw new Error(`RECHARGE_GATEWAY_URL answered HTTP ${response.status}`);
+    }
+    const recharge = responseSchema.parse(await response.json());
+    if (recharge.id !== id) {
+      throw new Error(`RECHARGE_GATEWAY_URL answered for id ${recharge.id} instead of ${id}`);
+    }
+    return recharge.status;
+  }
+
+  return {
+    submitRecharge: ({ id, ...order }) => requestStatus('PUT', id, order),
+    getRechargeStatus: (id) => requestStatus('GET', id),
+  };
+}

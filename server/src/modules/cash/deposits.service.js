@@ -1,0 +1,30 @@
+import { getStartOfNextDay } from '../../contract/myanmar-time.js';
+import { consumeQuota } from '../limits/quotas.service.js';
+import { executePayment } from '../payments/payments.service.js';
+import { creditWallet } from '../wallet/wallet-debit.service.js';
+import { getWalletByMsisdn } from '../wallet/wallet.service.js';
+import { cashErrors } from './cash.errors.js';
+
+export const MAX_DEPOSIT_MMK = 1_000_000;
+export const STORE_CASH = { systemAccount: 'storeCash' };
+
+const DAILY_DEPOSITS_PER_KEY_MMK = 20_000_000;
+
+/** Credits cash that staff took at a store. `payment.creatorId` is their API key. */
+export function depositCash(context, payment, { msisdn, amountMMK }) {
+  const quota = {
+    key: `wallet-deposits:${payment.creatorId}`,
+    limit: DAILY_DEPOSITS_PER_KEY_MMK,
+    resetsAt: getStartOfNextDay(context.clock.now()),
+    createError: cashErrors.DEPOSIT_DAILY_LIMIT,
+  };
+  return executePayment(context, payment, {
+    async perform(context) {
+      const transactionId = payment.id;
+      const wallet = await getWalletByMsisdn(context, msisdn);
+      await consumeQuota(context, quota, amountMMK);
+      await creditWallet(context, wallet, { transactionId, from: STORE_CASH, amountMMK });
+      return { kind: 'wallet', subtype: 'deposit', amountMMK, msisdn, paymentSource: 'cash' };
+    },
+  });
+}
