@@ -1,0 +1,3 @@
+import { coinRoutes } from './coins.routes.js';
+
+export default { routes: coinRoutes };
