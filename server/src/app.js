@@ -3,11 +3,12 @@ import express from 'express';
 import helmet from 'helmet';
 import swaggerUi from 'swagger-ui-express';
 import { findStaffActor } from './modules/api-keys/api-keys.service.js';
+import { runAudited } from './modules/audit/audit.service.js';
 import { findSubscriberActor } from './modules/sessions/sessions.service.js';
 import { createErrorHandler } from './shared/http/error-handler.js';
 import { httpErrors } from './shared/http/http.errors.js';
 import { buildOpenApiDocument } from './shared/http/openapi.js';
-import { createRequestLogger } from './shared/http/request-logger.js';
+import { createRequestObserver } from './shared/http/request-observer.js';
 import { createRouter } from './shared/http/router.js';
 import { collectList } from './shared/modules.js';
 
@@ -18,8 +19,8 @@ export function createApp(context) {
 
   app.set('trust proxy', context.config.TRUSTED_PROXIES);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), helmet(), compression());
-  app.use(createRouter(context, { findSubscriberActor, findStaffActor }, routes));
+  app.use(createRequestObserver(context), helmet(), compression());
+  app.use(createRouter(context, { findSubscriberActor, findStaffActor, runAudited }, routes));
   for (const [path, createHandler] of collectList(context.modules, 'mounts')) {
     app.use(path, createHandler(context));
   }

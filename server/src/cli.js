@@ -1,11 +1,22 @@
 import { program } from 'commander';
+import { runAudited } from './modules/audit/audit.service.js';
 import { systemClock } from './shared/clock.js';
-import { parseDatabaseConfig, readEnv } from './shared/config.js';
+import { parseDatabaseConfig, parseServerConfig, readEnv } from './shared/config.js';
 import { closeContext, createContext } from './shared/context.js';
 import { migrateDatabase } from './shared/db/migrate.js';
 import { createLogger } from './shared/logger.js';
 import { collectList, loadModules } from './shared/modules.js';
 import { runEntryPoint } from './shared/process.js';
+
+/**
+ * @typedef {object} Command
+ * @property {string} name
+ * @property {string} description
+ * @property {object[]} [options] commander options.
+ * @property {boolean} [isAudited] Records the call in the audit log.
+ * @property {boolean} [needsServerConfig] Without it, `context.config` has only the database variables.
+ * @property {Function} run `(context, options)`: resolves to the text to print.
+ */
 
 const migrateCommand = {
   name: 'migrate',
@@ -17,11 +28,14 @@ const migrateCommand = {
 };
 
 async function runCommand(command, modules, options) {
-  const config = parseDatabaseConfig(readEnv());
+  const parseConfig = command.needsServerConfig ? parseServerConfig : parseDatabaseConfig;
+  const config = parseConfig(readEnv());
   const logger = createLogger(config, process.stderr);
-  const context = createContext({ config, logger, clock: systemClock, modules });
+  const context = createContext({ config, logger, clock: systemClock, modules, runsJobs: true });
   try {
-    console.log(await command.run(context, options));
+    const run = () => command.run(context, options);
+    const write = { action: `cli ${command.name}`, input: options };
+    console.log(await (command.isAudited ? runAudited(context, write, run) : run()));
   } finally {
     await closeContext(context);
   }

@@ -11,17 +11,22 @@ const commaSeparatedList = z.string().transform((text) =>
     .filter(Boolean),
 );
 const httpUrl = z.url({ protocol: /^https?$/ });
+const port = z.coerce.number().int().min(0).max(65535);
 const shortCode = z.string().regex(/^\*[\d*]+(\{pin\})?#$/, 'must be a short code such as *124#');
 
 const databaseEnvSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  API_STATEMENT_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
+  JOB_STATEMENT_TIMEOUT_MS: z.coerce.number().int().min(1).default(1_800_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 const serverEnvSchema = databaseEnvSchema.extend({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: port.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   SECRET_KEY: z.string().min(32),
   ON_NET_PREFIXES: commaSeparatedList.pipe(
     z.array(z.string().regex(/^09\d+$/, 'must be a national prefix such as 0965')).min(1),

@@ -1,6 +1,10 @@
 import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+const SECRET_FIELD = /pin$|code$|token|nrc/i;
+
+/** Tells whether the value of a request field must stay out of messages and the audit log. */
+export const isSecretField = (name) => SECRET_FIELD.test(name);
 
 function generateText(alphabet, length) {
   return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');

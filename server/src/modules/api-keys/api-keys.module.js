@@ -10,6 +10,7 @@ export default {
         new Option('--name <name>', 'who or what uses the key').makeOptionMandatory(),
         new Option('--role <role>').choices(API_KEY_ROLES).makeOptionMandatory(),
       ],
+      isAudited: true,
       run: createApiKey,
     },
     {
@@ -24,6 +25,7 @@ export default {
       name: 'revoke-api-key',
       description: 'Revoke an API key',
       options: [new Option('--id <id>', 'as printed by list-api-keys').makeOptionMandatory()],
+      isAudited: true,
       async run(context, { id }) {
         await revokeApiKey(context, id);
         return `Revoked API key ${id}.`;

@@ -7,4 +7,8 @@ export const ledgerErrors = defineErrors({
     my: 'ဤငွေပေးချေမှုအတွက် လက်ကျန်ငွေ မလုံလောက်ပါ။',
     technical: ({ amountMMK }) => `The debited account holds less than amountMMK ${amountMMK}`,
   },
+  LEDGER_MISMATCH: {
+    status: 500,
+    technical: ({ differences }) => differences.join('\n'),
+  },
 });

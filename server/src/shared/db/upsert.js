@@ -8,8 +8,9 @@ export async function upsertRows(db, table, keyColumn, rows) {
   if (rows.length === 0) return;
 
   const columns = getTableColumns(table);
+  const fields = new Set(rows.flatMap((row) => Object.keys(row)));
   const set = Object.fromEntries(
-    Object.keys(rows[0]).map((field) => {
+    [...fields].map((field) => {
       const { name, keyAsName } = columns[field];
       return [field, sql`excluded.${sql.identifier(keyAsName ? toSnakeCase(name) : name)}`];
     }),

@@ -9,6 +9,8 @@ export const ROLES_BY_ACCESS = {
 
 export const isStaffPath = (path) => /^\/(admin|network)\//.test(path);
 
+export const isStaffWrite = ({ method, path }) => method !== 'get' && path.startsWith('/admin/');
+
 /**
  * Resolves the caller of a route. `access` is `public`, `optional` (a session if a token is sent),
  * `subscriber`, or a key of ROLES_BY_ACCESS.

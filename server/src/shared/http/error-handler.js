@@ -18,7 +18,11 @@ export function createErrorHandler(logger) {
     if (response.headersSent) return next(error);
 
     const { status, code, message, messages, details } = toApiError(error);
-    if (status === 500) logger.error({ error, route: request.route?.path }, 'Request failed');
+    if (status === 500) {
+      const { requestId } = response.locals;
+      logger.error({ error, requestId, route: request.route?.path }, 'Request failed');
+    }
+    response.locals.errorCode = code;
     if (details.retryAfter) response.set('Retry-After', String(details.retryAfter));
     response.status(status).json({
       ...details,

@@ -15,6 +15,11 @@ function describeSecurity(access) {
   return [ROLES_BY_ACCESS[access] ? { apiKey: [] } : { sessionToken: [] }];
 }
 
+function describeBody({ body, hasCsvBody }) {
+  if (hasCsvBody) return { required: true, content: { 'text/csv': { schema: z.string() } } };
+  return body && { required: true, content: toJsonContent(body) };
+}
+
 function describeRoute(route) {
   const roles = ROLES_BY_ACCESS[route.access];
   const success = route.response
@@ -31,7 +36,7 @@ function describeRoute(route) {
       params: route.params,
       query: route.query,
       headers: route.isPayment ? idempotencyHeaders : undefined,
-      body: route.body && { required: true, content: toJsonContent(route.body) },
+      body: describeBody(route),
     },
     responses: { ...success, default: { description: 'Error', content: toJsonContent(errorDto) } },
   };

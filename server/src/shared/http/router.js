@@ -1,6 +1,6 @@
 import express from 'express';
 import { LANGUAGES } from '../i18n/languages.js';
-import { authenticateRequest } from './access.js';
+import { authenticateRequest, isStaffWrite } from './access.js';
 import { buildPaymentRequest } from './idempotency.js';
 import { parseInput } from './validation.js';
 
@@ -14,6 +14,7 @@ const DEFAULT_BODY_LIMIT = '100kb';
  * @property {'public'|'optional'|'subscriber'|'admin'|'agent'|'network'} access
  * @property {boolean} [isPayment] Requires Idempotency-Key and passes `payment` to `handle`.
  * @property {object} [params] zod schema, as are `query`, `body` and `response`.
+ * @property {boolean} [hasCsvBody] Passes the body to `handle` as a Buffer.
  * @property {string} [bodyLimit]
  * @property {object} [response] Without it, the route answers 204.
  * @property {Function} handle `(context, {actor, params, query, body, payment, language, ip})`
@@ -34,11 +35,22 @@ function readInput(context, route, request, actor) {
       return request.ip;
     },
   };
+  if (route.hasCsvBody) input.body = request.body ?? Buffer.alloc(0);
   if (route.isPayment) input.payment = buildPaymentRequest(context, route, request, input);
   return input;
 }
 
-function buildHandlers(context, authenticators, route) {
+function buildBodyParsers({ body, hasCsvBody, bodyLimit: limit = DEFAULT_BODY_LIMIT }) {
+  if (hasCsvBody) return [express.raw({ limit, type: () => true })];
+  return body ? [express.json({ limit })] : [];
+}
+
+function describeStaffWrite(route, { actor, params, query, body, payment }, requestId) {
+  const action = `${route.method.toUpperCase()} ${route.path}`;
+  return { actor, action, requestId, input: { params, query, body, transactionId: payment?.id } };
+}
+
+function buildHandlers(context, { runAudited, ...authenticators }, route) {
   async function authenticate(request, response, next) {
     response.locals.actor = await authenticateRequest(
       context,
@@ -51,24 +63,27 @@ function buildHandlers(context, authenticators, route) {
 
   async function respond(request, response) {
     const input = readInput(context, route, request, response.locals.actor);
-    const result = await route.handle(context, input);
+    const handle = () => route.handle(context, input);
+    const result = await (isStaffWrite(route)
+      ? runAudited(context, describeStaffWrite(route, input, response.locals.requestId), handle)
+      : handle());
     response.set('Cache-Control', 'no-store');
     if (route.response) response.json(result);
     else response.status(204).end();
   }
 
-  const bodyParsers = route.body
-    ? [express.json({ limit: route.bodyLimit ?? DEFAULT_BODY_LIMIT })]
-    : [];
-  return [authenticate, ...bodyParsers, respond];
+  return [authenticate, ...buildBodyParsers(route), respond];
 }
 
-/** @param {Route[]} routes */
-export function createRouter(context, authenticators, routes) {
+/**
+ * @param {{findSubscriberActor: Function, findStaffActor: Function, runAudited: Function}} services
+ * @param {Route[]} routes
+ */
+export function createRouter(context, services, routes) {
   const router = express.Router({ caseSensitive: true });
   for (const route of routes) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
-    router[route.method](expressPath, buildHandlers(context, authenticators, route));
+    router[route.method](expressPath, buildHandlers(context, services, route));
   }
   return router;
 }

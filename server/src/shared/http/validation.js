@@ -1,11 +1,11 @@
+import { isSecretField } from '../secrets.js';
 import { httpErrors } from './http.errors.js';
 
-const SECRET_FIELD = /pin$|code$|token|nrc/i;
 const MAX_QUOTED_LENGTH = 60;
 
-function describeValue(field, value) {
-  const isScalar = ['string', 'number', 'boolean'].includes(typeof value);
-  if (!isScalar || SECRET_FIELD.test(field)) return '';
+/** Returns the suffix of an error message that quotes a scalar `value`. */
+export function describeValue(value) {
+  if (!['string', 'number', 'boolean'].includes(typeof value)) return '';
   return `, received ${JSON.stringify(value).slice(0, MAX_QUOTED_LENGTH)}`;
 }
 
@@ -17,7 +17,7 @@ export function parseInput(schema, input, partName) {
   const [issue] = result.error.issues;
   const field = issue.path.join('.') || partName;
   const value = issue.path.reduce((parent, key) => parent?.[key], input);
-  const reason = `${issue.message}${describeValue(field, value)}`;
+  const reason = `${issue.message}${isSecretField(field) ? '' : describeValue(value)}`;
   const apiError = issue.params?.apiError;
   if (!apiError) throw httpErrors.INVALID_REQUEST({ field, reason });
 

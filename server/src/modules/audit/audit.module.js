@@ -1,0 +1,3 @@
+import { auditRoutes } from './audit.routes.js';
+
+export default { routes: auditRoutes };
