@@ -1,10 +1,13 @@
+import { startMonitoredWorker } from './modules/workers/workers.service.js';
 import { createProductionContext } from './production-context.js';
-import { startWorker } from './shared/jobs/runner.js';
+import { startMetricsServer } from './shared/http/metrics-server.js';
 import { registerShutdown, runEntryPoint } from './shared/process.js';
 
 await runEntryPoint(async () => {
-  const context = await createProductionContext();
-  const worker = await startWorker(context);
-  registerShutdown(context, () => worker.stop());
-  context.logger.info('Worker started');
+  const context = await createProductionContext({ runsJobs: true });
+  const worker = await startMonitoredWorker(context);
+  const metricsServer = await startMetricsServer(context);
+  registerShutdown(context, () => Promise.all([worker.stop(), metricsServer?.close()]));
+  context.logger.info({ metricsUrl: metricsServer?.url }, 'Worker started');
+  await worker.failure;
 });

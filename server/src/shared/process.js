@@ -16,7 +16,7 @@ export async function runEntryPoint(main) {
   }
 }
 
-/** On a termination signal or an uncaught error, awaits `stop` and then closes the pool. */
+/** On a termination signal or an uncaught error, awaits `stop`, closes the pool and exits. */
 export function registerShutdown(context, stop) {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error }) => {
     if (error) context.logger.error({ error }, 'Uncaught error');

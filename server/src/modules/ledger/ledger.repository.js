@@ -60,6 +60,7 @@ export const selectAccountEntries = prepareQuery((db) =>
       and(
         eq(ledgerEntries.accountId, param('accountId')),
         lt(ledgerEntries.sequence, param('cursor')),
+        sql`sign(${ledgerEntries.amountMMK}) <> ${param('excludedSign')}`,
       ),
     )
     .orderBy(desc(ledgerEntries.sequence))

@@ -2,6 +2,8 @@ import assert from 'node:assert';
 import { ledgerErrors } from './ledger.errors.js';
 import * as repository from './ledger.repository.js';
 
+const EXCLUDED_SIGN_BY_DIRECTION = { credit: -1, debit: 1 };
+
 /** @typedef {{accountId: string} | {systemAccount: string}} LedgerParty */
 
 export function openAccount(context, { id, type }) {
@@ -55,9 +57,13 @@ export async function postTransfer(context, { transactionId, from, to, amountMMK
   return { fromBalanceMMK, toBalanceMMK };
 }
 
-/** Lists an account's entries with a sequence below `cursor`, newest first. */
-export function listAccountEntries(context, { accountId, cursor, limit }) {
-  return repository.selectAccountEntries(context.db, { accountId, cursor, limit });
+/**
+ * Lists an account's entries with a sequence below `cursor`, newest first. `direction` is `credit`,
+ * `debit`, or undefined for both.
+ */
+export function listAccountEntries(context, { accountId, cursor, limit, direction }) {
+  const excludedSign = EXCLUDED_SIGN_BY_DIRECTION[direction] ?? 0;
+  return repository.selectAccountEntries(context.db, { accountId, cursor, limit, excludedSign });
 }
 
 export function listTransactionEntries(context, transactionId) {

@@ -7,9 +7,12 @@ const JOB_CONCURRENCY = 4;
 
 function createTask(context, jobName, handleJob) {
   return async (payload) => {
+    const stopTimer = context.metrics.jobDuration.startTimer({ job: jobName });
     try {
       await handleJob(context, payload);
+      stopTimer({ outcome: 'success' });
     } catch (error) {
+      stopTimer({ outcome: 'failure' });
       context.logger.error({ error, jobName }, 'Job failed');
       // The queue stores the thrown message, so it gets the one without query parameters.
       throw new Error(serializeError(error).message);
@@ -32,10 +35,17 @@ export function buildRunnerOptions(context) {
   };
 }
 
-/** Runs queued jobs and each manifest's `schedules` (job name to cron expression, in UTC). */
-export function startWorker(context) {
+/**
+ * Runs queued jobs and each manifest's `schedules` (job name to cron expression, in UTC). The
+ * optional emitter `events` receives graphile-worker's events.
+ */
+export function startWorker(context, events) {
   const cronItems = Object.entries(collectMap(context.modules, 'schedules')).map(
     ([task, match]) => ({ task, match, options: { backfillPeriod: DAY_MS, jobKey: task } }),
   );
-  return run({ ...buildRunnerOptions(context), parsedCronItems: parseCronItems(cronItems) });
+  return run({
+    ...buildRunnerOptions(context),
+    events,
+    parsedCronItems: parseCronItems(cronItems),
+  });
 }

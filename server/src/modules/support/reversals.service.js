@@ -1,0 +1,84 @@
+import { emitEvent } from '../../shared/modules.js';
+import { creditMainBalance } from '../balances/main-balance.service.js';
+import { listTransactionEntries, postTransfer } from '../ledger/ledger.service.js';
+import { buildInternalPayment, executePayment } from '../payments/payments.service.js';
+import { transactionErrors } from '../transactions/transactions.errors.js';
+import { findTransaction } from '../transactions/transactions.service.js';
+import { supportErrors } from './support.errors.js';
+
+const REVERSIBLE_KINDS = ['topup', 'pack', 'usage', 'wallet', 'broadband'];
+
+const refuseReversal = ({ id }, reason) => supportErrors.TRANSACTION_NOT_REVERSIBLE({ id, reason });
+
+/** Has the same id for every attempt on one transaction, so that it is reversed at most once. */
+export function buildReversalPayment({ id, creatorId, subscriptionId }) {
+  return buildInternalPayment(creatorId ?? subscriptionId, `reversal:${id}`);
+}
+
+function assertReversible(transaction) {
+  const { kind, status } = transaction;
+  if (!REVERSIBLE_KINDS.includes(kind)) throw refuseReversal(transaction, `its kind is ${kind}`);
+  if (status !== 'success') throw refuseReversal(transaction, `its status is ${status}`);
+}
+
+/** Returns the transfer that undoes `entries`. A holding account that they pass through nets to 0. */
+function buildOppositeTransfer(transaction, entries) {
+  const changeByParty = new Map();
+  for (const { accountId, systemAccount, amountMMK } of entries) {
+    const key = accountId ?? systemAccount;
+    const party = accountId ? { accountId } : { systemAccount };
+    changeByParty.set(key, { party, netMMK: (changeByParty.get(key)?.netMMK ?? 0) + amountMMK });
+  }
+  const [debit, credit, ...others] = [...changeByParty.values()]
+    .filter(({ netMMK }) => netMMK !== 0)
+    .sort((left, right) => left.netMMK - right.netMMK);
+  if (!credit || others.length > 0) {
+    throw refuseReversal(transaction, 'it did not move money between exactly two accounts');
+  }
+  return { from: credit.party, to: debit.party, amountMMK: credit.netMMK };
+}
+
+/** Posts `transfer`, and resolves to the draft fields for its effect on the main balance. */
+async function postOppositeTransfer(context, subscriptionId, transfer) {
+  const { from, to, amountMMK } = transfer;
+  if (to.accountId === subscriptionId) {
+    const { toBalanceMMK } = await creditMainBalance(context, { ...transfer, subscriptionId });
+    return { mainChangeMMK: amountMMK, mainBalanceMMK: toBalanceMMK };
+  }
+  const { fromBalanceMMK } = await postTransfer(context, transfer);
+  if (from.accountId !== subscriptionId) return {};
+  return { mainChangeMMK: -amountMMK, mainBalanceMMK: fromBalanceMMK };
+}
+
+/**
+ * Moves a payment's money back with new ledger entries, and resolves to the reversal. A
+ * `transaction.reversed` listener takes back what the payment granted, or throws to refuse.
+ */
+export async function reverseTransaction(context, id) {
+  const transaction = await findTransaction(context, id);
+  if (!transaction) throw transactionErrors.TRANSACTION_NOT_FOUND({ id });
+  assertReversible(transaction);
+
+  const { kind, ref, msisdn, subscriptionId, paymentSource } = transaction;
+  const payment = buildReversalPayment(transaction);
+  return executePayment(context, payment, {
+    async perform(context) {
+      const entries = await listTransactionEntries(context, id);
+      const transfer = {
+        ...buildOppositeTransfer(transaction, entries),
+        transactionId: payment.id,
+      };
+      const mainFields = await postOppositeTransfer(context, subscriptionId, transfer);
+      await emitEvent(context, 'transaction.reversed', { transaction });
+      return {
+        kind: 'reversal',
+        amountMMK: transfer.amountMMK,
+        msisdn,
+        subscriptionId,
+        paymentSource,
+        ...mainFields,
+        details: { reversedTransactionId: id, reversedRef: ref, reversedKind: kind },
+      };
+    },
+  });
+}
