@@ -1,5 +1,6 @@
 import { calculateCustomPackPrice } from '../../contract/custom-pack-price.js';
 import { ON_NET_OPERATOR } from '../operators/operators.service.js';
+import { getPackType } from './catalog.service.js';
 import { packErrors } from './packs.errors.js';
 
 export const PACK_BUILDER = {
@@ -17,25 +18,20 @@ export const PACK_BUILDER = {
   },
 };
 
-function getPackType({ dataMB, voiceMin }) {
-  if (dataMB > 0 && voiceMin > 0) return 'combo';
-  return dataMB > 0 ? 'data' : 'voice';
-}
-
 export function quoteCustomPack(customPack) {
   if (customPack.dataMB === 0 && customPack.voiceMin === 0) throw packErrors.CUSTOM_PACK_EMPTY();
   return { ...customPack, priceMMK: calculateCustomPackPrice(customPack, PACK_BUILDER.pricing) };
 }
 
 /** Returns a custom pack in the shape of a catalog pack. */
-export function buildCustomPack(customPack) {
+export function buildCustomPack({ dataMB, voiceMin, validityDays }) {
   return {
-    ...quoteCustomPack(customPack),
+    ...quoteCustomPack({ dataMB, voiceMin, validityDays }),
     id: null,
     operator: ON_NET_OPERATOR,
     name: 'Custom pack',
     nameMy: 'စိတ်ကြိုက် ပက်ကေ့ချ်',
-    type: getPackType(customPack),
+    type: getPackType({ dataMB, voiceMin }),
     sms: 0,
   };
 }

@@ -1,15 +1,19 @@
 import { z } from 'zod';
-import { integerField, rejectField, timeField } from '../../shared/http/fields.js';
+import { idField, integerField, rejectField, timeField } from '../../shared/http/fields.js';
 import { msisdnField } from '../operators/operators.dto.js';
 import { ON_NET_OPERATOR, OPERATORS } from '../operators/operators.service.js';
 import { transactionDto } from '../transactions/transactions.dto.js';
+import { walletPinField } from '../wallet/wallet.dto.js';
 import { PACK_BUILDER } from './custom-packs.service.js';
 import { packErrors } from './packs.errors.js';
 
-const MAX_PRICE_MMK = 1_000_000;
+export const MAX_PRICE_MMK = 1_000_000;
 const VALIDITY_DAYS = PACK_BUILDER.pricing.validityRates.map((rate) => rate.validityDays);
 
-const packIdField = () => z.string().regex(/^[\w-]{1,64}$/);
+export const packIdField = () =>
+  z
+    .string()
+    .regex(/^[\w-]{1,64}$/, 'must be 1 to 64 ASCII letters, digits, hyphens or underscores');
 
 function steppedField({ max, step }) {
   return integerField({ min: 0, max }).transform((value, zodContext) =>
@@ -30,17 +34,27 @@ export const catalogQuery = z.strictObject({
   operator: z.enum(OPERATORS).default(ON_NET_OPERATOR),
 });
 
+const orderShape = {
+  msisdn: msisdnField().optional(),
+  packId: packIdField().optional(),
+  offerId: idField().optional(),
+  customPack: customPackBody.optional(),
+  expectedPriceMMK: integerField({ min: 0, max: MAX_PRICE_MMK }),
+  autoRenew: z.boolean().optional(),
+};
+
 export const purchaseBody = z
-  .strictObject({
-    msisdn: msisdnField().optional(),
-    packId: packIdField().optional(),
-    customPack: customPackBody.optional(),
-    paymentSource: z.literal('main'),
-    expectedPriceMMK: integerField({ min: 0, max: MAX_PRICE_MMK }),
-  })
+  .discriminatedUnion('paymentSource', [
+    z.strictObject({ ...orderShape, paymentSource: z.literal('main') }),
+    z.strictObject({
+      ...orderShape,
+      paymentSource: z.literal('wallet'),
+      walletPin: walletPinField(),
+    }),
+  ])
   .refine(
-    ({ packId, customPack }) => [packId, customPack].filter(Boolean).length === 1,
-    'must have exactly one of packId and customPack',
+    ({ packId, offerId, customPack }) => [packId, offerId, customPack].filter(Boolean).length === 1,
+    'must have exactly one of packId, offerId and customPack',
   );
 
 export const quoteDto = z
@@ -62,7 +76,12 @@ export const packDto = z
 export const purchaseDto = transactionDto.extend({
   pack: packDto,
   packExpiresAt: timeField().optional(),
+  renewsAt: timeField().optional(),
 });
+
+export const offerDto = z
+  .object({ id: z.string(), priceMMK: z.int(), expiresAt: timeField(), pack: packDto })
+  .meta({ id: 'Offer' });
 
 const rangeDto = z.object({ max: z.int(), step: z.int() });
 

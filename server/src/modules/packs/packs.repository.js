@@ -7,7 +7,9 @@ import {
 import { upsertRows } from '../../shared/db/upsert.js';
 import { packs } from './packs.schema.js';
 
-const { isActive, ...packColumns } = getTableColumns(packs);
+const { isActive, ...columns } = getTableColumns(packs);
+
+export const packColumns = columns;
 
 export const selectActivePacks = prepareBatchQuery('operator', (db) =>
   db

@@ -1,10 +1,12 @@
-import { listOf } from '../../shared/http/fields.js';
+import { idParams, listOf } from '../../shared/http/fields.js';
 import { presentTransaction } from '../transactions/transactions.service.js';
 import { listPacks } from './catalog.service.js';
 import { quoteCustomPack } from './custom-packs.service.js';
+import { getOffer } from './offers.service.js';
 import {
   catalogQuery,
   customPackBody,
+  offerDto,
   packDto,
   purchaseBody,
   purchaseDto,
@@ -41,5 +43,14 @@ export const packRoutes = [
     response: purchaseDto,
     handle: async (context, { actor, payment, body }) =>
       presentTransaction(context, actor, await purchasePack(context, actor, payment, body)),
+  },
+  {
+    method: 'get',
+    path: '/offers/{id}',
+    summary: 'Get a personal offer that can still be bought',
+    access: 'subscriber',
+    params: idParams,
+    response: offerDto,
+    handle: (context, { actor, params }) => getOffer(context, actor.subscriptionId, params.id),
   },
 ];
