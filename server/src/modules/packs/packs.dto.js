@@ -77,6 +77,7 @@ export const purchaseDto = transactionDto.extend({
   pack: packDto,
   packExpiresAt: timeField().optional(),
   renewsAt: timeField().optional(),
+  walletBalanceMMK: z.int().optional(),
 });
 
 export const offerDto = z

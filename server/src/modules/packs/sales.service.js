@@ -14,7 +14,11 @@ const PACK_SALES = { systemAccount: 'packSales' };
  */
 
 /** A `pack.purchased` listener may return `{payerDetails}` for the receipt. */
-async function deliverPack(context, { payment, subscription, pack, autoRenew = false }) {
+async function deliverPack(
+  context,
+  { payment, subscription, pack, autoRenew = false },
+  paymentSource,
+) {
   const transactionId = payment.id;
   const subscriptionId = subscription.id;
   const { expiresAt } = await grantBucket(context, { subscriptionId, transactionId }, pack);
@@ -23,12 +27,14 @@ async function deliverPack(context, { payment, subscription, pack, autoRenew = f
     payerSubscriptionId: payment.creatorId,
     subscription,
     pack,
+    paymentSource,
     expiresAt,
     autoRenew,
   });
   return {
     kind: 'pack',
     amountMMK: pack.priceMMK,
+    paymentSource,
     msisdn: subscription.msisdn,
     subscriptionId,
     details: { pack, packExpiresAt: expiresAt },
@@ -49,8 +55,7 @@ export async function sellFromMainBalance(context, sale) {
     amountMMK: pack.priceMMK,
   });
   return {
-    ...(await deliverPack(context, sale)),
-    paymentSource: 'main',
+    ...(await deliverPack(context, sale, 'main')),
     mainChangeMMK: -pack.priceMMK,
     mainBalanceMMK: fromBalanceMMK,
   };
@@ -66,7 +71,7 @@ export async function sellFromWallet(context, wallet, sale) {
     to: PACK_SALES,
     amountMMK: sale.pack.priceMMK,
   });
-  const draft = await deliverPack(context, sale);
+  const draft = await deliverPack(context, sale, 'wallet');
   const payerDetails = { ...draft.payerDetails, walletBalanceMMK: fromBalanceMMK };
-  return { ...draft, paymentSource: 'wallet', payerDetails };
+  return { ...draft, payerDetails };
 }
