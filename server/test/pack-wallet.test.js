@@ -1,5 +1,6 @@
 import { OFF_NET_PACKS } from '../dev/data/packs.js';
 import { createWallet, TEST_WALLET_PIN } from '../dev/factories/wallets.js';
+import { getAccountBalance } from '../src/modules/ledger/ledger.service.js';
 import { savePacks } from '../src/modules/packs/catalog.service.js';
 import { buildPackOrder, buildWalletPackOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -11,11 +12,11 @@ beforeAll(() => savePacks(server.context, Object.values(OFF_NET_PACKS)));
 
 async function createPayer() {
   const payer = await server.createSubscriber({ mainMMK: 5000 });
-  await createWallet(server.context, payer, { balanceMMK: 10_000 });
-  return payer;
+  const wallet = await createWallet(server.context, payer, { balanceMMK: 10_000 });
+  return { ...payer, walletId: wallet.id };
 }
 
-const getWalletBalance = async (payer) => (await payer.get('/wallet')).body.balanceMMK;
+const getWalletBalance = (payer) => getAccountBalance(server.context, payer.walletId);
 
 describe('a Seinpan pack paid from the wallet', () => {
   test('debits the wallet and leaves the main balance', async () => {
@@ -49,7 +50,7 @@ describe('a Seinpan pack paid from the wallet', () => {
   });
 
   test.each([
-    ['a wrong PIN', { walletPin: '902817' }, 'WALLET_PIN_WRONG'],
+    ['a wrong PIN', { walletPin: '902817' }, 'WALLET_PIN_INCORRECT'],
     ['an unused number', { msisdn: '+959659999999' }, 'SUBSCRIPTION_NOT_FOUND'],
     ['another price', { expectedPriceMMK: 1000 }, 'PRICE_CHANGED'],
   ])('with %s charges nothing', async (_, overrides, expectedCode) => {

@@ -1,7 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
+import express from 'express';
 import { SEINPAN_PACKS } from '../dev/data/packs.js';
 import { buyRenewingPack, rescheduleRenewals } from '../dev/factories/renewals.js';
+import { startHttpServer } from '../src/shared/http/listen.js';
 import { enqueueJob } from '../src/shared/jobs/queue.js';
 import { runConcurrently } from './support/concurrency.js';
 import { startServerProcess } from './support/processes.js';
@@ -11,6 +13,15 @@ const server = useTestServer();
 const SUBSCRIBER_COUNT = 30;
 const POLL_INTERVAL_MS = 10;
 const TEST_TIMEOUT_MS = 120_000;
+
+let smsGateway;
+
+beforeAll(async () => {
+  const app = express().get('/', (request, response) => response.sendStatus(202));
+  smsGateway = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+});
+
+afterAll(() => smsGateway.close());
 
 async function createDueRenewal() {
   const subscriber = await server.createSubscriber({ mainMMK: 10_000 });
@@ -32,8 +43,10 @@ async function waitForRows(query, isExpectedCount) {
   while (!isExpectedCount((await server.queryRows(query)).length)) await sleep(POLL_INTERVAL_MS);
 }
 
-const startWorkers = () =>
-  runConcurrently(2, () => startServerProcess('src/worker.js', server.env));
+function startWorkers() {
+  const env = { ...server.env, SMS_GATEWAY_URL: smsGateway.url };
+  return runConcurrently(2, () => startServerProcess('src/worker.js', env));
+}
 
 test(
   'a renewal charges once with two workers that are killed and restarted',

@@ -2,7 +2,7 @@ import { listActiveBuckets } from '../balances/buckets.service.js';
 import { ON_NET_OPERATOR } from '../operators/operators.service.js';
 import { listPacks } from '../packs/catalog.service.js';
 import { forecastDataEnd } from './data-forecast.js';
-import { buildFittingCustomPacks, findCheapestCoveringPack, projectUsage } from './pack-fit.js';
+import { findBestFit, projectUsage } from './pack-fit.js';
 import { findUsageProfile } from './usage-profile.service.js';
 
 /** Resolves to null if the subscription has too little usage history. */
@@ -14,7 +14,7 @@ export async function getPackAdvice(context, subscriptionId) {
   ]);
   if (!profile) return null;
 
-  const pack = findCheapestCoveringPack([...catalog, ...buildFittingCustomPacks(profile)], profile);
+  const pack = findBestFit(catalog, profile);
   return {
     historyDayCount: profile.dayCount,
     dailyUsage: projectUsage(profile, 1),

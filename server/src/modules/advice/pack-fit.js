@@ -16,7 +16,7 @@ function coversUsage(pack, profile) {
 }
 
 /** Returns the smallest pack of each validity that the builder can make for `profile`. */
-export function buildFittingCustomPacks(profile) {
+function buildFittingCustomPacks(profile) {
   return PACK_BUILDER.pricing.validityRates.flatMap(({ validityDays }) => {
     const usage = projectUsage(profile, validityDays);
     const voiceMin = roundUpToStep(usage.voiceMin, PACK_BUILDER.voiceMin.step);
@@ -38,4 +38,9 @@ function comparePricePerDay(left, right) {
  */
 export function findCheapestCoveringPack(packs, profile) {
   return packs.filter((pack) => coversUsage(pack, profile)).sort(comparePricePerDay)[0];
+}
+
+/** Returns the cheapest catalog or custom pack that covers the usage of `profile`, or undefined. */
+export function findBestFit(catalog, profile) {
+  return findCheapestCoveringPack([...catalog, ...buildFittingCustomPacks(profile)], profile);
 }

@@ -42,7 +42,7 @@ async function buyWithMainBalance(context, purchase) {
 }
 
 async function buyWithWallet(context, purchase, wallet) {
-  const { actor, payment, order } = purchase;
+  const { payment, order } = purchase;
   const operator = getOperator(context, order.msisdn);
   const pack = await resolvePack(context, purchase, operator);
   if (operator === ON_NET_OPERATOR) {
