@@ -37,6 +37,18 @@ describe('a Seinpan pack paid from the wallet', () => {
     expect(await friend.getBalance()).toMatchObject({ mainMMK: 2000, dataMB: 3000 });
   });
 
+  test('is announced to its recipient by one SMS', async () => {
+    const payer = await createPayer();
+    const friend = await server.createSubscriber();
+    await payer.pay('/packs/purchase', buildWalletPackOrder('weekly-3', { msisdn: friend.msisdn }));
+
+    await server.runQueuedJobs();
+
+    expect(server.outbox.listMessagesTo(friend.msisdn)).toMatchObject([
+      { text: expect.stringContaining('bought Weekly 3 for you') },
+    ]);
+  });
+
   test("does not show the payer's wallet balance to the recipient", async () => {
     const payer = await createPayer();
     const friend = await server.createSubscriber();

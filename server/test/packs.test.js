@@ -1,3 +1,4 @@
+import { linkNumber } from '../dev/factories/links.js';
 import { DAY_MS } from '../src/contract/myanmar-time.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { buildPackOrder } from './support/orders.js';
@@ -101,6 +102,19 @@ describe('a purchase', () => {
 
     expect(response.status).toBe(403);
     expect((await holder.getBalance()).mainMMK).toBe(5000);
+  });
+
+  test("from a linked number's main balance is announced to its holder by one SMS", async () => {
+    const holder = await server.createSubscriber({ mainMMK: 5000 });
+    const owner = await server.createSubscriber();
+    await linkNumber(server.context, owner, holder, 'Mother');
+    await owner.pay('/packs/purchase', buildPackOrder('weekly-3', { msisdn: holder.msisdn }));
+
+    await server.runQueuedJobs();
+
+    expect(server.outbox.listMessagesTo(holder.msisdn)).toMatchObject([
+      { text: expect.stringContaining('1,500 MMK of your main balance') },
+    ]);
   });
 
   test('cannot spend an expired balance', async () => {

@@ -2,12 +2,14 @@ import { getManagedSubscription } from '../linked-accounts/access.service.js';
 import { getOperator, ON_NET_OPERATOR } from '../operators/operators.service.js';
 import { assertExpectedPrice, executePayment } from '../payments/payments.service.js';
 import { startRecharge } from '../recharges/recharges.service.js';
+import { queueSubscriberSms } from '../sms/sms.service.js';
 import { getActiveSubscription } from '../subscriptions/subscriptions.service.js';
 import { authorizeWalletDebit } from '../wallet/wallet-debit.service.js';
 import { getPack } from './catalog.service.js';
 import { buildCustomPack } from './custom-packs.service.js';
 import { redeemOffer } from './offers.service.js';
 import { packErrors } from './packs.errors.js';
+import { buildGiftSms, buildLinkedPurchaseSms } from './packs.texts.js';
 import { sellFromMainBalance, sellFromWallet } from './sales.service.js';
 
 function assertOrderAllowed(actor, { msisdn, offerId, paymentSource, autoRenew }) {
@@ -34,20 +36,32 @@ async function resolvePack(context, purchase, operator) {
   return pack;
 }
 
+async function notifyHolder(context, actor, { subscription, pack }, buildSms) {
+  if (subscription.id === actor.subscriptionId) return;
+  await queueSubscriberSms(context, subscription.id, buildSms({ pack, payerMsisdn: actor.msisdn }));
+}
+
 async function buyWithMainBalance(context, purchase) {
   const { actor, payment, order } = purchase;
   const subscription = await getManagedSubscription(context, actor, order.msisdn);
   const pack = await resolvePack(context, purchase, ON_NET_OPERATOR);
-  return sellFromMainBalance(context, { payment, subscription, pack, autoRenew: order.autoRenew });
+  const sale = { payment, subscription, pack, autoRenew: order.autoRenew };
+  await notifyHolder(context, actor, sale, buildLinkedPurchaseSms);
+  return sellFromMainBalance(context, sale);
 }
 
 async function buyWithWallet(context, purchase, wallet) {
-  const { payment, order } = purchase;
+  const { actor, payment, order } = purchase;
   const operator = getOperator(context, order.msisdn);
   const pack = await resolvePack(context, purchase, operator);
   if (operator === ON_NET_OPERATOR) {
-    const subscription = await getActiveSubscription(context, order.msisdn);
-    return sellFromWallet(context, wallet, { payment, subscription, pack });
+    const sale = {
+      payment,
+      subscription: await getActiveSubscription(context, order.msisdn),
+      pack,
+    };
+    await notifyHolder(context, actor, sale, buildGiftSms);
+    return sellFromWallet(context, wallet, sale);
   }
 
   const draft = await startRecharge(context, wallet, {

@@ -14,11 +14,7 @@ const PACK_SALES = { systemAccount: 'packSales' };
  */
 
 /** A `pack.purchased` listener may return `{payerDetails}` for the receipt. */
-async function deliverPack(
-  context,
-  { payment, subscription, pack, autoRenew = false },
-  paymentSource,
-) {
+async function deliverPack(context, { payment, subscription, pack, autoRenew = false }) {
   const transactionId = payment.id;
   const subscriptionId = subscription.id;
   const { expiresAt } = await grantBucket(context, { subscriptionId, transactionId }, pack);
@@ -27,14 +23,12 @@ async function deliverPack(
     payerSubscriptionId: payment.creatorId,
     subscription,
     pack,
-    paymentSource,
     expiresAt,
     autoRenew,
   });
   return {
     kind: 'pack',
     amountMMK: pack.priceMMK,
-    paymentSource,
     msisdn: subscription.msisdn,
     subscriptionId,
     details: { pack, packExpiresAt: expiresAt },
@@ -55,7 +49,8 @@ export async function sellFromMainBalance(context, sale) {
     amountMMK: pack.priceMMK,
   });
   return {
-    ...(await deliverPack(context, sale, 'main')),
+    ...(await deliverPack(context, sale)),
+    paymentSource: 'main',
     mainChangeMMK: -pack.priceMMK,
     mainBalanceMMK: fromBalanceMMK,
   };
@@ -71,7 +66,7 @@ export async function sellFromWallet(context, wallet, sale) {
     to: PACK_SALES,
     amountMMK: sale.pack.priceMMK,
   });
-  const draft = await deliverPack(context, sale, 'wallet');
+  const draft = await deliverPack(context, sale);
   const payerDetails = { ...draft.payerDetails, walletBalanceMMK: fromBalanceMMK };
-  return { ...draft, payerDetails };
+  return { ...draft, paymentSource: 'wallet', payerDetails };
 }
