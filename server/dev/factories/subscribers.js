@@ -6,6 +6,7 @@ import { buildInternalPayment } from '../../src/modules/payments/payments.servic
 import { findSubscriberActor } from '../../src/modules/sessions/sessions.service.js';
 import {
   findActiveSubscription,
+  getActiveSubscription,
   provisionSubscription,
 } from '../../src/modules/subscriptions/subscriptions.service.js';
 import { topUpByVoucher } from '../../src/modules/topups/topups.service.js';
@@ -51,4 +52,11 @@ export async function createSubscriber(context, options = {}) {
   await updateProfile(context, actor, { name });
   await topUp(context, actor, mainMMK);
   return actor;
+}
+
+/** Signs the actor's number in on another device. Resolves to that session's actor, with `token`. */
+export async function signInDevice(context, { msisdn }, deviceName) {
+  const subscription = await getActiveSubscription(context, msisdn);
+  const { token } = await startSession(context, subscription, subscription.language, deviceName);
+  return { ...(await findSubscriberActor(context, token)), token };
 }

@@ -1,34 +1,35 @@
 import { revokeSession } from '../sessions/sessions.service.js';
-import { createSignInDto, otpRequestBody, otpRequestDto, otpVerifyBody } from './auth.dto.js';
-import { requestSignInCode, signIn } from './auth.service.js';
+import { createOtpVerifyDto, otpRequestBody, otpRequestDto, otpVerifyBody } from './auth.dto.js';
+import { requestCode, verifyCode } from './purposes.service.js';
 
 export function createAuthRoutes(modules) {
   return [
     {
       method: 'post',
       path: '/auth/otp/request',
-      summary: 'Send a one-time code by SMS',
-      access: 'public',
+      summary: 'Send a one-time code by SMS; every purpose except signIn needs a session',
+      access: 'optional',
       body: otpRequestBody,
       response: otpRequestDto,
-      handle: (context, { body, language, ip }) =>
-        requestSignInCode(context, { ...body, language, ip }),
+      handle: (context, { actor, body, language, ip }) =>
+        requestCode(context, actor, { ...body, language, ip }),
     },
     {
       method: 'post',
       path: '/auth/otp/verify',
-      summary: 'Verify a one-time code',
-      access: 'public',
+      summary: 'Verify a one-time code; only signIn yields a token',
+      access: 'optional',
       body: otpVerifyBody,
-      response: createSignInDto(modules),
-      handle: (context, { body, language }) => signIn(context, { ...body, language }),
+      response: createOtpVerifyDto(modules),
+      handle: (context, { actor, body, language }) =>
+        verifyCode(context, actor, { ...body, language }),
     },
     {
       method: 'post',
       path: '/auth/sign-out',
       summary: 'Revoke the current session',
       access: 'subscriber',
-      handle: (context, { actor }) => revokeSession(context, actor.sessionId),
+      handle: (context, { actor }) => revokeSession(context, actor, actor.sessionId),
     },
   ];
 }

@@ -5,6 +5,7 @@ import { sendOtpBySms, verifyOtp } from '../otp/otp.service.js';
 import { createSession } from '../sessions/sessions.service.js';
 import {
   getActiveSubscription,
+  lockActiveSubscription,
   setSubscriptionLanguage,
 } from '../subscriptions/subscriptions.service.js';
 import { findOrCreateUser, getProfile } from '../users/users.service.js';
@@ -19,24 +20,24 @@ export async function requestSignInCode(context, { msisdn, language, ip }) {
     resetsAt: addMilliseconds(context.clock.now(), HOUR_MS),
   });
   await getActiveSubscription(context, msisdn);
-  return {
-    msisdn,
-    ...(await sendOtpBySms(context, buildSignInTarget(msisdn), signInSms[language])),
-  };
+  return sendOtpBySms(context, buildSignInTarget(msisdn), signInSms[language]);
 }
 
 /** Starts a session for a subscription whose holder is already verified. */
-export function startSession(context, subscription, language) {
+export function startSession(context, subscription, language, deviceName) {
   return runTransaction(context, async (context) => {
     await setSubscriptionLanguage(context, subscription.id, language);
     const user = await findOrCreateUser(context, subscription.id);
-    const token = await createSession(context, { userId: user.id, subscription });
+    const token = await createSession(context, { userId: user.id, subscription, deviceName });
     return { token, user: await getProfile(context, subscription.id) };
   });
 }
 
-export async function signIn(context, { msisdn, code, language }) {
-  const subscription = await getActiveSubscription(context, msisdn);
+export async function signIn(context, { msisdn, code, language, deviceName }) {
+  await getActiveSubscription(context, msisdn);
   await verifyOtp(context, buildSignInTarget(msisdn), code);
-  return startSession(context, subscription, language);
+  return runTransaction(context, async (context) => {
+    const subscription = await lockActiveSubscription(context, msisdn);
+    return startSession(context, subscription, language, deviceName);
+  });
 }

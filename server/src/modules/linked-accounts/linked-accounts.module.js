@@ -1,11 +1,34 @@
-import { removeAllLinks, removeLinksToSubscription } from './linked-accounts.service.js';
+import { z } from 'zod';
+import { MAX_NICKNAME_LENGTH, linkedAccountDto, presentLink } from './linked-accounts.dto.js';
+import { linkedAccountRoutes } from './linked-accounts.routes.js';
+import {
+  MAX_LINK_COUNT,
+  listLinks,
+  removeAllLinks,
+  removeLinksToSubscription,
+} from './linked-accounts.service.js';
+import { notifyPackPurchased } from './notices.service.js';
 
 export default {
+  routes: linkedAccountRoutes,
   listeners: {
+    'pack.purchased': notifyPackPurchased,
     'subscription.simSwapped': (context, { subscription }) =>
       removeLinksToSubscription(context, subscription.id),
     'subscription.terminated': (context, { subscription }) =>
       removeAllLinks(context, subscription.id),
     'user.deleting': (context, { actor }) => removeAllLinks(context, actor.subscriptionId),
+  },
+  homeSections: {
+    linkedAccounts: {
+      schema: z.array(linkedAccountDto),
+      load: async (context, { actor }) => (await listLinks(context, actor)).map(presentLink),
+    },
+  },
+  appConfigSections: {
+    linkedAccounts: {
+      schema: z.object({ maxCount: z.int(), maxNicknameLength: z.int() }),
+      load: () => ({ maxCount: MAX_LINK_COUNT, maxNicknameLength: MAX_NICKNAME_LENGTH }),
+    },
   },
 };

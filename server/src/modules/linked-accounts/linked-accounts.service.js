@@ -1,11 +1,23 @@
 import { formatMsisdn } from '../../contract/format.js';
 import { runTransaction } from '../../shared/db/database.js';
-import { lockActiveSubscription } from '../subscriptions/subscriptions.service.js';
+import { sendOtpBySms, verifyOtp } from '../otp/otp.service.js';
+import {
+  getActiveSubscription,
+  lockActiveSubscription,
+} from '../subscriptions/subscriptions.service.js';
 import { findUser, lockUser } from '../users/users.service.js';
 import { linkErrors } from './linked-accounts.errors.js';
 import * as repository from './linked-accounts.repository.js';
+import { linkCodeSms } from './linked-accounts.texts.js';
+import { notifyLinkCreated } from './notices.service.js';
 
 export const MAX_LINK_COUNT = 5;
+
+const buildLinkTarget = (actor, msisdn) => ({
+  purpose: 'linkAccount',
+  recipient: msisdn,
+  requesterId: actor.subscriptionId,
+});
 
 export function listLinks(context, actor) {
   return repository.selectLinksByOwner(context.db, actor.userId);
@@ -21,20 +33,52 @@ async function assertLinkable(context, actor, msisdn) {
   }
 }
 
+/** Asks the holder for consent, in the holder's language. */
+export async function requestLinkCode(context, actor, { msisdn }) {
+  const { language } = await getActiveSubscription(context, msisdn);
+  await assertLinkable(context, actor, msisdn);
+  return sendOtpBySms(
+    context,
+    buildLinkTarget(actor, msisdn),
+    (code) => linkCodeSms(code, actor.msisdn)[language],
+  );
+}
+
 /** Links a number whose holder has already consented. */
 export function createLink(context, actor, { msisdn, nickname }) {
   return runTransaction(context, async (context) => {
     const subscription = await lockActiveSubscription(context, msisdn);
     await lockUser(context, actor.userId);
     await assertLinkable(context, actor, msisdn);
-    return repository.insertLink(context.db, {
+    const link = await repository.insertLink(context.db, {
       ownerUserId: actor.userId,
       subscriptionId: subscription.id,
       msisdn,
       nickname: nickname || formatMsisdn(msisdn),
       verifiedAt: context.clock.now(),
     });
+    await notifyLinkCreated(context, link, actor.msisdn);
+    return link;
   });
+}
+
+export async function verifyLinkCode(context, actor, { msisdn, code, nickname }) {
+  // A refusal before verifyOtp leaves the code usable.
+  await assertLinkable(context, actor, msisdn);
+  await verifyOtp(context, buildLinkTarget(actor, msisdn), code);
+  return createLink(context, actor, { msisdn, nickname });
+}
+
+export async function renameLink(context, actor, { id, nickname }) {
+  const key = { id, ownerUserId: actor.userId };
+  const link = await repository.updateOwnedLink(context.db, key, { nickname });
+  if (!link) throw linkErrors.LINK_NOT_FOUND();
+  return link;
+}
+
+export async function removeLink(context, actor, id) {
+  const link = await repository.deleteOwnedLink(context.db, { id, ownerUserId: actor.userId });
+  if (!link) throw linkErrors.LINK_NOT_FOUND();
 }
 
 export function removeLinksToSubscription(context, subscriptionId) {

@@ -1,6 +1,10 @@
-import { pruneOtpChallenges } from './otp.service.js';
+import { pruneOtpChallenges, revokeSentCodes } from './otp.service.js';
 
 export default {
   jobs: { pruneOtpChallenges },
   schedules: { pruneOtpChallenges: '15 20 * * *' },
+  listeners: {
+    'subscription.simSwapped': revokeSentCodes,
+    'subscription.terminated': revokeSentCodes,
+  },
 };

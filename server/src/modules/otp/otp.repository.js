@@ -17,6 +17,10 @@ export async function deleteChallenge(db, key) {
   await db.delete(otpChallenges).where(eq(otpChallenges.key, key));
 }
 
+export async function deleteRecipientChallenges(db, recipientHash) {
+  await db.delete(otpChallenges).where(eq(otpChallenges.recipientHash, recipientHash));
+}
+
 export async function deleteExpiredChallenges(db, now) {
   await db.delete(otpChallenges).where(lte(otpChallenges.expiresAt, now));
 }

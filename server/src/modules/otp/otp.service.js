@@ -11,6 +11,7 @@ export const OTP_DIGIT_COUNT = 6;
 const CODE_VALIDITY_MS = 5 * MINUTE_MS;
 const RESEND_AFTER_SECONDS = 60;
 const MAX_CODES_PER_HOUR = 5;
+const MAX_CODES_PER_REQUESTER_PER_HOUR = 20;
 const MAX_WRONG_CODES = 5;
 const LOCK_MS = 15 * MINUTE_MS;
 
@@ -24,6 +25,8 @@ const LOCK_MS = 15 * MINUTE_MS;
 function getChallengeKey(context, { purpose, recipient, requesterId = '' }) {
   return `otp:${hashSecret(context, purpose, `${recipient}\n${requesterId}`)}`;
 }
+
+const hashRecipient = (context, recipient) => hashSecret(context, 'otpRecipient', recipient);
 
 function buildAttemptPolicy(key) {
   return {
@@ -50,6 +53,11 @@ export async function sendOtp(context, target, deliverCode) {
     limit: MAX_CODES_PER_HOUR,
     resetsAt: addMilliseconds(now, HOUR_MS),
   };
+  const requesterQuota = {
+    ...hourlyQuota,
+    key: `otp-requester:${target.requesterId}`,
+    limit: MAX_CODES_PER_REQUESTER_PER_HOUR,
+  };
   const resendQuota = {
     key: `${key}:resend`,
     limit: 1,
@@ -61,8 +69,10 @@ export async function sendOtp(context, target, deliverCode) {
   await runTransaction(context, async (context) => {
     await consumeQuota(context, resendQuota);
     await consumeQuota(context, hourlyQuota);
+    if (target.requesterId) await consumeQuota(context, requesterQuota);
     await repository.upsertChallenge(context.db, {
       key,
+      recipientHash: hashRecipient(context, target.recipient),
       codeHash: hashSecret(context, key, code),
       expiresAt: addMilliseconds(now, CODE_VALIDITY_MS),
     });
@@ -96,6 +106,12 @@ export async function verifyOtp(context, target, code) {
     if (isCorrect) await repository.deleteChallenge(context.db, key);
     return isCorrect;
   });
+}
+
+/** Invalidates every unused code that was sent to the subscription's number. */
+export function revokeSentCodes(context, { subscription }) {
+  const recipientHash = hashRecipient(context, subscription.msisdn);
+  return repository.deleteRecipientChallenges(context.db, recipientHash);
 }
 
 export function pruneOtpChallenges(context) {

@@ -15,8 +15,7 @@ export const sessions = pgTable(
     msisdn: text().notNull(),
     deviceName: text(),
     createdAt: timeColumn().notNull(),
-    // Null until the first use that is an hour or more after createdAt.
-    lastUsedAt: timeColumn(),
+    lastUsedAt: timeColumn().notNull(),
     expiresAt: timeColumn().notNull(),
   },
   (table) => [

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_NAME_LENGTH } from './users.dto.js';
 import { createUserRoutes } from './users.routes.js';
 import { findUser } from './users.service.js';
 
@@ -8,6 +9,12 @@ export default {
     userName: {
       schema: z.string().nullable(),
       load: async (context, { actor }) => (await findUser(context, actor.subscriptionId)).name,
+    },
+  },
+  appConfigSections: {
+    profile: {
+      schema: z.object({ maxNameLength: z.int() }),
+      load: () => ({ maxNameLength: MAX_NAME_LENGTH }),
     },
   },
 };

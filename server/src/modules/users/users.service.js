@@ -54,15 +54,3 @@ export function updateProfile(context, actor, { name, language }) {
     if (language) await setSubscriptionLanguage(context, actor.subscriptionId, language);
   });
 }
-
-/**
- * Erases the app account and keeps the subscription and the ledger. A `user.deleting` listener
- * erases its module's personal data, or throws an ApiError to refuse.
- */
-export function deleteUser(context, actor) {
-  return runTransaction(context, async (context) => {
-    await lockUser(context, actor.userId);
-    await emitEvent(context, 'user.deleting', { actor });
-    await repository.deleteUser(context.db, actor.userId);
-  });
-}

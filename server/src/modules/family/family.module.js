@@ -1,0 +1,3 @@
+import { familyRoutes } from './family.routes.js';
+
+export default { routes: familyRoutes };
