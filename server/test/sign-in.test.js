@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { DAY_MS, MINUTE_MS } from '../src/contract/myanmar-time.js';
+import { getWrongCode } from './support/codes.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -12,7 +13,7 @@ async function startSignIn() {
   const { msisdn } = await server.createSubscriber();
   await requestCode(msisdn).expect(200);
   const code = server.outbox.getLastCode(msisdn);
-  return { msisdn, code, wrongCode: code === '000000' ? '111111' : '000000' };
+  return { msisdn, code, wrongCode: getWrongCode(code) };
 }
 
 describe('requesting a code', () => {

@@ -7,12 +7,10 @@ import {
   removeAllLinks,
   removeLinksToSubscription,
 } from './linked-accounts.service.js';
-import { notifyPackPurchased } from './notices.service.js';
 
 export default {
   routes: linkedAccountRoutes,
   listeners: {
-    'pack.purchased': notifyPackPurchased,
     'subscription.simSwapped': (context, { subscription }) =>
       removeLinksToSubscription(context, subscription.id),
     'subscription.terminated': (context, { subscription }) =>

@@ -1,18 +1,8 @@
-import { formatMsisdn, formatNumber } from '../../contract/format.js';
+import { formatMsisdn } from '../../contract/format.js';
 
 export const linkCodeSms = (code, ownerMsisdn) => ({
   en: `${code} lets ${formatMsisdn(ownerMsisdn)} manage your Seinpan number: see your balances, usage and history, top up, and buy packs with your balance. Share it only if you agree.`,
   my: `${code} ကုဒ်ဖြင့် ${formatMsisdn(ownerMsisdn)} သည် သင့် စိန်ပန်း နံပါတ်၏ လက်ကျန်ငွေ၊ သုံးစွဲမှုနှင့် မှတ်တမ်းကို ကြည့်နိုင်၊ ငွေဖြည့်နိုင်ပြီး သင့်လက်ကျန်ငွေဖြင့် ပက်ကေ့ချ် ဝယ်နိုင်ပါမည်။ သဘောတူမှသာ ကုဒ်ကို ပေးပါ။`,
-});
-
-export const managedPurchaseSms = (payerMsisdn, pack) => ({
-  en: `${formatMsisdn(payerMsisdn)} bought ${pack.name} for you with ${formatNumber(pack.priceMMK)} MMK of your balance. To stop this, open Linked numbers in the Seinpan app.`,
-  my: `${formatMsisdn(payerMsisdn)} က သင့်လက်ကျန်ငွေ ${formatNumber(pack.priceMMK)} ကျပ်ဖြင့် ${pack.nameMy} ကို ဝယ်ပေးလိုက်ပါသည်။ ရပ်လိုပါက စိန်ပန်း အက်ပ်ရှိ ချိတ်ထားသော နံပါတ်များ ကို ဖွင့်ပါ။`,
-});
-
-export const giftedPackSms = (payerMsisdn, pack) => ({
-  en: `${formatMsisdn(payerMsisdn)} bought ${pack.name} for you. Your balance was not charged.`,
-  my: `${formatMsisdn(payerMsisdn)} က ${pack.nameMy} ကို ဝယ်ပေးလိုက်ပါသည်။ သင့်လက်ကျန်ငွေမှ မဖြတ်ပါ။`,
 });
 
 export const linkCreatedEntry = (ownerMsisdn) => ({

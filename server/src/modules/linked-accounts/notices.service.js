@@ -1,13 +1,6 @@
 import { buildScreenLink } from '../../contract/links.js';
 import { addInboxEntry } from '../inbox/inbox.service.js';
-import { queueSubscriberSms } from '../sms/sms.service.js';
-import { getSubscription } from '../subscriptions/subscriptions.service.js';
-import {
-  giftedPackSms,
-  linkCreatedEntry,
-  linkRevokedEntry,
-  managedPurchaseSms,
-} from './linked-accounts.texts.js';
+import { linkCreatedEntry, linkRevokedEntry } from './linked-accounts.texts.js';
 
 export function notifyLinkCreated(context, link, ownerMsisdn) {
   return addInboxEntry(context, {
@@ -27,14 +20,4 @@ export function notifyLinkRevoked(context, link, ownerSubscriptionId) {
     link: buildScreenLink('LinkedNumbers'),
     ...linkRevokedEntry(link.nickname),
   });
-}
-
-/** Tells the holder about a pack that another subscriber bought for the number. */
-export async function notifyPackPurchased(context, purchase) {
-  const { payerSubscriptionId, subscription, pack, paymentSource } = purchase;
-  if (payerSubscriptionId === subscription.id) return;
-
-  const payer = await getSubscription(context, payerSubscriptionId);
-  const buildSms = paymentSource === 'wallet' ? giftedPackSms : managedPurchaseSms;
-  await queueSubscriberSms(context, subscription.id, buildSms(payer.msisdn, pack));
 }

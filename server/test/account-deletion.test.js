@@ -1,0 +1,79 @@
+import { linkNumber } from '../dev/factories/links.js';
+import { completeOtp, getWrongCode } from './support/codes.js';
+import { useTestServer } from './support/test-server.js';
+
+const server = useTestServer();
+
+async function requestDeletionCode(subscriber) {
+  await subscriber.post('/me/deletion/code').expect(200);
+  return server.outbox.getLastCode(subscriber.msisdn);
+}
+
+async function deleteAccount(subscriber) {
+  const code = await requestDeletionCode(subscriber);
+  await subscriber.post('/me/deletion', { code }).expect(204);
+}
+
+async function signInAgain({ msisdn }) {
+  const { body } = await completeOtp(server, server.anonymous, { msisdn });
+  return server.createClient(body.token);
+}
+
+describe('deleting the account', () => {
+  test('ends its sessions', async () => {
+    const subscriber = await server.createSubscriber();
+
+    await deleteAccount(subscriber);
+
+    expect((await subscriber.get('/me')).status).toBe(401);
+  });
+
+  test('erases the profile', async () => {
+    const subscriber = await server.createSubscriber({ name: 'Thiri' });
+    await completeOtp(server, subscriber, { msisdn: '+959791230456', purpose: 'altNumber' });
+
+    await deleteAccount(subscriber);
+
+    const { body } = await (await signInAgain(subscriber)).get('/me');
+    expect(body).toMatchObject({ name: null, email: null, altNumbers: [] });
+  });
+
+  test('keeps the main balance', async () => {
+    const subscriber = await server.createSubscriber({ mainMMK: 5000 });
+
+    await deleteAccount(subscriber);
+
+    const { body } = await (await signInAgain(subscriber)).get('/home');
+    expect(body.balance.mainMMK).toBe(5000);
+  });
+
+  test('removes the links in both directions', async () => {
+    const subscriber = await server.createSubscriber();
+    const relative = await server.createSubscriber();
+    await linkNumber(server.context, subscriber, relative, 'Mum');
+    await linkNumber(server.context, relative, subscriber, 'Son');
+
+    await deleteAccount(subscriber);
+
+    expect((await relative.get('/managers')).body.items).toEqual([]);
+    expect((await relative.get('/linked-accounts')).body.items).toEqual([]);
+  });
+
+  test('is refused with a wrong code', async () => {
+    const subscriber = await server.createSubscriber({ name: 'Thiri' });
+    const code = getWrongCode(await requestDeletionCode(subscriber));
+
+    await subscriber.post('/me/deletion', { code }).expect(400);
+
+    expect((await subscriber.get('/me')).body.name).toBe('Thiri');
+  });
+});
+
+test('requesting the deletion code erases nothing', async () => {
+  const subscriber = await server.createSubscriber();
+  await linkNumber(server.context, subscriber, await server.createSubscriber(), 'Mum');
+
+  await requestDeletionCode(subscriber);
+
+  expect((await subscriber.get('/linked-accounts')).body.items).toHaveLength(1);
+});
