@@ -15,7 +15,7 @@ export const sessions = pgTable(
     msisdn: text().notNull(),
     deviceName: text(),
     createdAt: timeColumn().notNull(),
-    lastUsedAt: timeColumn().notNull(),
+    lastUsedAt: timeColumn(),
     expiresAt: timeColumn().notNull(),
   },
   (table) => [
