@@ -1,0 +1,1 @@
+export default { transform: {}, testMatch: ['<rootDir>/*.kannel.js'], testTimeout: 30_000 };
