@@ -15,7 +15,7 @@ export const sessions = pgTable(
     msisdn: text().notNull(),
     deviceName: text(),
     createdAt: timeColumn().notNull(),
-    lastUsedAt: timeColumn(),
+    lastUsedAt: timeColumn().notNull(),
     expiresAt: timeColumn().notNull(),
   },
   (table) => [
