@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_DEPOSIT_MMK, depositCash } from '../../src/modules/cash/deposits.service.js';
 import { buildInternalPayment } from '../../src/modules/payments/payments.service.js';
+import { sendMoney } from '../../src/modules/transfers/transfers.service.js';
 import { openWallet } from '../../src/modules/wallet/wallet.service.js';
+import { buildPayment } from './subscribers.js';
 
 export const TEST_WALLET_PIN = '258036';
 export const TEST_NRC_DIGITS = '204816';
@@ -26,4 +28,9 @@ export async function createWallet(context, actor, { balanceMMK = 0, name = 'Aye
   });
   await fundWallet(context, actor.msisdn, balanceMMK);
   return wallet;
+}
+
+/** Sends `{toMsisdn, amountMMK, note}` from a wallet that createWallet opened. */
+export function transferMoney(context, actor, order) {
+  return sendMoney(context, actor, buildPayment(actor), { ...order, walletPin: TEST_WALLET_PIN });
 }

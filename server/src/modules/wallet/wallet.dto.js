@@ -55,6 +55,8 @@ export const walletDto = z
   })
   .meta({ id: 'Wallet' });
 
+export const walletHolderDto = z.object({ msisdn: z.string(), name: z.string() });
+
 export const walletHistoryQuery = z.strictObject({
   direction: z.enum(['credit', 'debit']).optional(),
   cursor: cursorField(),
@@ -77,4 +79,5 @@ export const walletConfigDto = z.object({
   maxWrongPins: z.int(),
   nrcDigitCount: z.int(),
   maxNameLength: z.int(),
+  debitBlockHours: z.int(),
 });

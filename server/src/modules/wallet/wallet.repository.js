@@ -33,12 +33,14 @@ export async function upsertWallet(db, values) {
   return row;
 }
 
-/** Resolves to undefined if the subscription has no wallet. */
 export async function updateWallet(db, subscriptionId, values) {
-  const [row] = await db
+  await db.update(wallets).set(values).where(eq(wallets.subscriptionId, subscriptionId));
+}
+
+/** Leaves a wallet alone that a concurrent account deletion has closed. */
+export async function updateOpenWallet(db, subscriptionId, values) {
+  await db
     .update(wallets)
     .set(values)
-    .where(eq(wallets.subscriptionId, subscriptionId))
-    .returning();
-  return row;
+    .where(and(eq(wallets.subscriptionId, subscriptionId), isNotNull(wallets.pinHash)));
 }

@@ -64,7 +64,8 @@ function getStatus({ lockedUntil, isFrozen, blockedUntil }) {
   return blockedUntil ? 'blocked' : 'active';
 }
 
-export async function presentWallet(context, wallet) {
+export async function getWalletSummary(context, subscriptionId) {
+  const wallet = await getWallet(context, subscriptionId);
   const [balanceMMK, { attemptsLeft, lockedUntil }, remainingDailyLimitMMK] = await Promise.all([
     getAccountBalance(context, wallet.id),
     getPinStatus(context, wallet),

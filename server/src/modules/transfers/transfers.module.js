@@ -1,0 +1,16 @@
+import { DUPLICATE_WINDOW_MINUTES, eraseRecipients } from './recipients.service.js';
+import { MAX_NOTE_LENGTH, transferConfigDto } from './transfers.dto.js';
+import { transferRoutes } from './transfers.routes.js';
+
+const transferConfig = {
+  maxNoteLength: MAX_NOTE_LENGTH,
+  duplicateWindowMinutes: DUPLICATE_WINDOW_MINUTES,
+};
+
+export default {
+  routes: transferRoutes,
+  listeners: {
+    'user.deleting': (context, { actor }) => eraseRecipients(context, actor.subscriptionId),
+  },
+  appConfigSections: { transfer: { schema: transferConfigDto, load: () => transferConfig } },
+};
