@@ -8,7 +8,7 @@ import { createLogger } from './shared/logger.js';
 import { loadModules } from './shared/modules.js';
 
 /** Builds the context of the API and the worker, with the real gateways and clock. */
-export async function createProductionContext() {
+export async function createProductionContext(options) {
   const config = parseServerConfig(readEnv());
   return createContext({
     config,
@@ -20,5 +20,6 @@ export async function createProductionContext() {
       recharge: createRechargeGateway(config),
     },
     modules: await loadModules(),
+    ...options,
   });
 }

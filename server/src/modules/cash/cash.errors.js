@@ -25,6 +25,10 @@ export const cashErrors = defineErrors({
     status: 423,
     technical: ({ retryAfter }) => `code verification is locked for ${retryAfter} seconds`,
   },
+  CASH_IRREVERSIBLE: {
+    status: 409,
+    technical: ({ id }) => `Transaction ${id} was paid out in cash`,
+  },
   PAYOUT_NOT_FOUND: {
     status: 404,
     technical: ({ msisdn }) => `msisdn ${msisdn} has no terminated wallet with a balance`,

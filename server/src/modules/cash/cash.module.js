@@ -6,6 +6,7 @@ import {
 import { cashConfigDto } from './cash.dto.js';
 import { cashRoutes } from './cash.routes.js';
 import { MAX_DEPOSIT_MMK } from './deposits.service.js';
+import { assertNotPaidInCash } from './payouts.service.js';
 
 const cashConfig = {
   maxDepositMMK: MAX_DEPOSIT_MMK,
@@ -17,6 +18,7 @@ export default {
   jobs: { refundExpiredCashOuts },
   schedules: { refundExpiredCashOuts: '* * * * *' },
   listeners: {
+    'transaction.reversed': (context, { transaction }) => assertNotPaidInCash(transaction),
     'user.deleting': (context, { actor }) => assertNoPendingCashOut(context, actor.subscriptionId),
   },
   appConfigSections: { cash: { schema: cashConfigDto, load: () => cashConfig } },

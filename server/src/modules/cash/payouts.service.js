@@ -6,6 +6,8 @@ import { listTerminatedWallets } from '../wallet/wallet.service.js';
 import { cashErrors } from './cash.errors.js';
 import { STORE_CASH } from './deposits.service.js';
 
+const CASH_PAID_SUBTYPES = ['cashOut', 'cashOutRedemption', 'payout'];
+
 async function verifyFormerHolder(context, { msisdn, nrcDigits }) {
   const wallets = await listTerminatedWallets(context, msisdn);
   if (wallets.length === 0) throw cashErrors.PAYOUT_NOT_FOUND({ msisdn });
@@ -27,4 +29,11 @@ export function payOutWallet(context, payment, { msisdn, nrcDigits }) {
       return { kind: 'wallet', subtype: 'payout', amountMMK, msisdn, paymentSource: 'wallet' };
     },
   });
+}
+
+/** Refuses to reverse a payment whose cash has left the store. */
+export function assertNotPaidInCash({ id, kind, subtype }) {
+  if (kind === 'wallet' && CASH_PAID_SUBTYPES.includes(subtype)) {
+    throw cashErrors.CASH_IRREVERSIBLE({ id });
+  }
 }

@@ -1,9 +1,8 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS, addMilliseconds } from '../../contract/myanmar-time.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../contract/myanmar-time.js';
 import * as repository from './recharges.repository.js';
 import { enqueueRechargeCheck, settleRecharge } from './recharges.service.js';
 
 const FLAG_AFTER_MS = DAY_MS;
-const OVERDUE_AFTER_MS = MINUTE_MS;
 const CHECK_DELAY_MS = { min: 2 * SECOND_MS, max: 10 * MINUTE_MS };
 const CHECK_DELAY_TO_AGE_RATIO = 0.25;
 
@@ -20,20 +19,14 @@ async function requestStatus(context, recharge) {
   }
 }
 
-async function scheduleNextCheck(context, recharge, isAcknowledged) {
-  const now = context.clock.now();
-  const ageMs = now - recharge.createdAt;
-  const { min, max } = CHECK_DELAY_MS;
-  const delayMs = Math.min(max, Math.max(min, ageMs * CHECK_DELAY_TO_AGE_RATIO));
-  const isNewlyStuck = !recharge.flaggedAt && ageMs >= FLAG_AFTER_MS;
-  if (isNewlyStuck) context.logger.error({ rechargeId: recharge.id }, 'Recharge needs staff');
+async function flagRecharge(context, id) {
+  context.logger.error({ rechargeId: id }, 'Recharge is unresolved and needs staff');
+  await repository.updateRecharge(context.db, id, { flaggedAt: context.clock.now() });
+}
 
-  await repository.updateRecharge(context.db, recharge.id, {
-    nextCheckAt: addMilliseconds(now, delayMs),
-    ...(isAcknowledged && { isAcknowledged }),
-    ...(isNewlyStuck && { flaggedAt: now }),
-  });
-  await enqueueRechargeCheck(context, recharge.id, delayMs / SECOND_MS);
+function getCheckDelaySeconds(ageMs) {
+  const { min, max } = CHECK_DELAY_MS;
+  return Math.min(max, Math.max(min, ageMs * CHECK_DELAY_TO_AGE_RATIO)) / SECOND_MS;
 }
 
 /** Submits or polls a recharge. Only a final status from the gateway settles it. */
@@ -42,14 +35,14 @@ export async function checkRecharge(context, { id }) {
   if (!recharge) return;
 
   const status = await requestStatus(context, recharge);
-  if (status === 'success' || status === 'failed') await settleRecharge(context, id, status);
-  else await scheduleNextCheck(context, recharge, status === 'pending');
-}
-
-/** Replaces the checks that a killed worker holds, which the queue releases only after hours. */
-export async function requeueOverdueRecharges(context) {
-  const dueBefore = addMilliseconds(context.clock.now(), -OVERDUE_AFTER_MS);
-  for (const { id } of await repository.selectOverdueRecharges(context.db, dueBefore)) {
-    await enqueueRechargeCheck(context, id);
+  if (status === 'success' || status === 'failed') {
+    await settleRecharge(context, id, status);
+    return;
   }
+  if (status === 'pending' && !recharge.isAcknowledged) {
+    await repository.updateRecharge(context.db, id, { isAcknowledged: true });
+  }
+  const ageMs = context.clock.now() - recharge.createdAt;
+  if (ageMs >= FLAG_AFTER_MS && !recharge.flaggedAt) await flagRecharge(context, id);
+  await enqueueRechargeCheck(context, id, getCheckDelaySeconds(ageMs));
 }

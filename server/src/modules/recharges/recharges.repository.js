@@ -24,10 +24,6 @@ export function countPayerRecharges(db, subscriptionId) {
   return db.$count(pendingRecharges, eq(pendingRecharges.subscriptionId, subscriptionId));
 }
 
-export function selectOverdueRecharges(db, dueBefore) {
-  return db.select().from(pendingRecharges).where(lt(pendingRecharges.nextCheckAt, dueBefore));
-}
-
 export function selectFlaggedRecharges(db, { cursor, limit }) {
   return db
     .select()

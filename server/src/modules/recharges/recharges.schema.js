@@ -19,7 +19,6 @@ export const pendingRecharges = pgTable(
     amountMMK: moneyColumn('amount_mmk').notNull(),
     packId: text(),
     isAcknowledged: boolean().notNull().default(false),
-    nextCheckAt: timeColumn().notNull(),
     flaggedAt: timeColumn(),
     createdAt: timeColumn().notNull(),
   },

@@ -1,7 +1,7 @@
 import { runTransaction } from '../../shared/db/database.js';
 import { PAGE_SIZE, buildPage } from '../../shared/http/paging.js';
 import { enqueueJob } from '../../shared/jobs/queue.js';
-import { postTransfer } from '../ledger/ledger.service.js';
+import { listTransactionEntries, postTransfer } from '../ledger/ledger.service.js';
 import { queueSubscriberSms } from '../sms/sms.service.js';
 import { settleTransaction } from '../transactions/transactions.service.js';
 import { debitWallet, refundWallet } from '../wallet/wallet-debit.service.js';
@@ -22,7 +22,6 @@ export function enqueueRechargeCheck(context, id, delaySeconds = 0) {
  */
 export async function startRecharge(context, wallet, { transactionId, ...order }) {
   const { msisdn, operator, amountMMK, packId } = order;
-  const now = context.clock.now();
   const { fromBalanceMMK } = await debitWallet(context, wallet, {
     transactionId,
     to: RECHARGE_RESERVE,
@@ -35,8 +34,7 @@ export async function startRecharge(context, wallet, { transactionId, ...order }
     operator,
     amountMMK,
     packId,
-    nextCheckAt: now,
-    createdAt: now,
+    createdAt: context.clock.now(),
   });
   await enqueueRechargeCheck(context, transactionId);
   return {
@@ -75,7 +73,7 @@ export async function listStuckRecharges(context, cursor) {
     cursor,
     limit: PAGE_SIZE + 1,
   });
-  return buildPage(rows, ({ sequence, subscriptionId, nextCheckAt, ...recharge }) => recharge);
+  return buildPage(rows, ({ sequence, subscriptionId, ...recharge }) => recharge);
 }
 
 /** Only a flagged recharge qualifies: the worker may still submit any other after its refund. */
@@ -89,4 +87,12 @@ export async function settleStuckRecharge(context, id, status) {
 export async function assertNoPendingRecharge(context, subscriptionId) {
   const rechargeCount = await repository.countPayerRecharges(context.db, subscriptionId);
   if (rechargeCount > 0) throw rechargeErrors.RECHARGE_PENDING();
+}
+
+/** Refuses to reverse a recharge, since the other operator keeps what it delivered. */
+export async function assertNotRecharge(context, { id }) {
+  const entries = await listTransactionEntries(context, id);
+  if (entries.some(({ systemAccount }) => systemAccount === RECHARGE_RESERVE.systemAccount)) {
+    throw rechargeErrors.RECHARGE_IRREVERSIBLE({ id });
+  }
 }

@@ -25,3 +25,10 @@ export const markVoucherRedeemed = prepareRowQuery((db) =>
     .where(and(eq(vouchers.serial, param('serial')), isNull(vouchers.transactionId)))
     .returning({ serial: vouchers.serial }),
 );
+
+export async function clearRedemption(db, transactionId) {
+  await db
+    .update(vouchers)
+    .set({ transactionId: null })
+    .where(eq(vouchers.transactionId, transactionId));
+}

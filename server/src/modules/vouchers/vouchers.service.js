@@ -59,3 +59,8 @@ export async function redeemVoucher(context, voucher, transactionId) {
   });
   if (!row) throw voucherErrors.VOUCHER_USED();
 }
+
+/** Makes the voucher that paid for a reversed transaction, if any, redeemable again. */
+export function restoreVoucher(context, transactionId) {
+  return repository.clearRedemption(context.db, transactionId);
+}
