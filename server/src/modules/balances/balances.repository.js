@@ -1,4 +1,4 @@
-import { and, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import {
   matchesBatchKey,
   param,
@@ -7,11 +7,15 @@ import {
   prepareQuery,
   toParams,
 } from '../../shared/db/queries.js';
+import { toRowSet } from '../../shared/db/row-sets.js';
 import { buckets, mainValidities } from './balances.schema.js';
 
-export const selectMainValidity = prepareBatchRowQuery('subscriptionId', (db) =>
-  db.select().from(mainValidities).where(matchesBatchKey(mainValidities.subscriptionId)),
-);
+const buildValidityQuery = (db) =>
+  db.select().from(mainValidities).where(matchesBatchKey(mainValidities.subscriptionId));
+
+export const selectMainValidity = prepareBatchRowQuery('subscriptionId', buildValidityQuery);
+
+export const selectMainValidities = prepareQuery(buildValidityQuery);
 
 export const upsertMainValidity = prepareQuery((db) =>
   db
@@ -33,10 +37,50 @@ export const insertBucket = prepareQuery((db) =>
   }),
 );
 
-export const selectActiveBuckets = prepareBatchQuery('subscriptionId', (db) =>
+const buildUnexpiredBucketQuery = (db) =>
   db
     .select()
     .from(buckets)
     .where(and(matchesBatchKey(buckets.subscriptionId), gt(buckets.expiresAt, param('now'))))
-    .orderBy(buckets.expiresAt),
-);
+    .orderBy(buckets.expiresAt);
+
+export const selectActiveBuckets = prepareBatchQuery('subscriptionId', buildUnexpiredBucketQuery);
+
+export const selectUnexpiredBuckets = prepareQuery(buildUnexpiredBucketQuery);
+
+/** Each of `rows` is `{id, dataMB, voiceMin, sms}`. */
+export async function updateRemainingAmounts(db, rows) {
+  const { source } = toRowSet(buckets, rows, 'changed');
+  await db.execute(sql`
+    update ${buckets}
+    set data_mb = changed.data_mb, voice_min = changed.voice_min, sms = changed.sms
+    from ${source} where ${buckets.id} = changed.id`);
+}
+
+export async function deleteTransactionBuckets(db, subscriptionId, transactionId) {
+  await db
+    .delete(buckets)
+    .where(
+      and(eq(buckets.subscriptionId, subscriptionId), eq(buckets.transactionId, transactionId)),
+    );
+}
+
+export async function deleteBucketsExpiredBefore(db, time) {
+  await db.delete(buckets).where(lt(buckets.expiresAt, time));
+}
+
+function selectExpiringPage(db, table, keyColumn, { startTime, endTime, afterKey, limit }) {
+  const expiresInRange = and(gt(table.expiresAt, startTime), lt(table.expiresAt, endTime));
+  return db
+    .select()
+    .from(table)
+    .where(and(expiresInRange, afterKey && gt(keyColumn, afterKey)))
+    .orderBy(keyColumn)
+    .limit(limit);
+}
+
+export const selectExpiringBuckets = (db, page) =>
+  selectExpiringPage(db, buckets, buckets.id, page);
+
+export const selectExpiringValidities = (db, page) =>
+  selectExpiringPage(db, mainValidities, mainValidities.subscriptionId, page);

@@ -9,11 +9,20 @@ export function openMainBalance(context, subscriptionId) {
   return openAccount(context, { id: subscriptionId, type: 'main' });
 }
 
+const hasExpired = (context, validity) => validity.expiresAt <= context.clock.now();
+
 /** Resolves to `{expiresAt, isExpired}`; `expiresAt` is null before the first credit. */
 export async function getMainValidity(context, subscriptionId) {
   const validity = await repository.selectMainValidity(context.db, subscriptionId);
   if (!validity) return { expiresAt: null, isExpired: false };
-  return { expiresAt: validity.expiresAt, isExpired: validity.expiresAt <= context.clock.now() };
+  return { expiresAt: validity.expiresAt, isExpired: hasExpired(context, validity) };
+}
+
+/** Resolves to the Set of those `subscriptionIds` whose main balance has expired. */
+export async function findExpiredMainBalances(context, subscriptionIds) {
+  const validities = await repository.selectMainValidities(context.db, { keys: subscriptionIds });
+  const expiredValidities = validities.filter((validity) => hasExpired(context, validity));
+  return new Set(expiredValidities.map((validity) => validity.subscriptionId));
 }
 
 export async function getMainBalance(context, subscriptionId) {

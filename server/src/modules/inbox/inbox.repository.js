@@ -5,13 +5,10 @@ import { inboxEntries } from './inbox.schema.js';
 const isUnread = not(inboxEntries.isRead);
 const belongsTo = (subscriptionId) => eq(inboxEntries.subscriptionId, subscriptionId);
 
-/** Resolves to the rows that were new. */
-export function insertEntries(db, rows) {
-  return db
-    .insert(inboxEntries)
-    .values(rows)
-    .onConflictDoNothing()
-    .returning({ sequence: inboxEntries.sequence });
+/** Resolves to false if an entry with the same key exists. */
+export async function insertEntry(db, values) {
+  const { rowCount } = await db.insert(inboxEntries).values(values).onConflictDoNothing();
+  return rowCount === 1;
 }
 
 export function selectEntries(db, { subscriptionId, cursor, limit }) {

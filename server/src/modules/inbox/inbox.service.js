@@ -1,5 +1,7 @@
 import { addDays } from '../../contract/myanmar-time.js';
+import { runTransaction } from '../../shared/db/database.js';
 import { PAGE_SIZE } from '../../shared/http/paging.js';
+import { queueSubscriberSms } from '../sms/sms.service.js';
 import * as repository from './inbox.repository.js';
 
 const RETENTION_DAYS = 90;
@@ -15,29 +17,29 @@ const RETENTION_DAYS = 90;
  */
 
 /**
- * Adds entries in one statement, and resolves to the count of those that were new.
- * @param {InboxEntry[]} entries
+ * Resolves to true if the entry is new.
+ * @param {InboxEntry} entry
  */
-export async function addInboxEntries(context, entries) {
-  if (entries.length === 0) return 0;
-
-  const rows = entries.map(({ title, body, ...entry }) => ({
+export function addInboxEntry(context, { title, body, ...entry }) {
+  return repository.insertEntry(context.db, {
     ...entry,
     title: title.en,
     titleMy: title.my,
     body: body.en,
     bodyMy: body.my,
     createdAt: context.clock.now(),
-  }));
-  return (await repository.insertEntries(context.db, rows)).length;
+  });
 }
 
 /**
- * Resolves to true if the entry is new.
+ * Adds an entry and, if it is new, also sends its body by SMS.
  * @param {InboxEntry} entry
  */
-export async function addInboxEntry(context, entry) {
-  return (await addInboxEntries(context, [entry])) === 1;
+export function addInboxEntryWithSms(context, entry) {
+  return runTransaction(context, async (context) => {
+    const isNew = await addInboxEntry(context, entry);
+    if (isNew) await queueSubscriberSms(context, entry.subscriptionId, entry.body);
+  });
 }
 
 /** Lists the rows of one page for buildPage, newest first. */

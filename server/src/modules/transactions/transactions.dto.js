@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { timeField } from '../../shared/http/fields.js';
+import { cursorField } from '../../shared/http/paging.js';
+import { msisdnQuery } from '../operators/operators.dto.js';
 
 export const TRANSACTION_KINDS = [
   'topup',
@@ -13,6 +15,16 @@ export const TRANSACTION_KINDS = [
   'simOrder',
   'reversal',
 ];
+
+export const historyQuery = msisdnQuery.extend({
+  kinds: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(z.enum(TRANSACTION_KINDS)))
+    .optional()
+    .meta({ description: `Comma-separated, from: ${TRANSACTION_KINDS.join(', ')}` }),
+  cursor: cursorField(),
+});
 
 /** Each kind adds its receipt fields, which the route that creates it documents. */
 export const transactionDto = z

@@ -1,10 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import {
   matchesBatchKey,
+  param,
   prepareBatchRowQuery,
   prepareQuery,
   toParams,
 } from '../../shared/db/queries.js';
+import { insertRowSet } from '../../shared/db/row-sets.js';
 import { transactions } from './transactions.schema.js';
 
 export const selectTransaction = prepareBatchRowQuery('id', (db) =>
@@ -40,3 +42,48 @@ export async function updatePendingStatus(db, id, status) {
     .returning();
   return row;
 }
+
+export const insertTransactions = (db, rows) => insertRowSet(db, transactions, rows);
+
+function buildPageQuery(db, condition) {
+  return db
+    .select()
+    .from(transactions)
+    .where(
+      and(
+        condition,
+        lt(transactions.sequence, param('cursor')),
+        sql`${transactions.kind} = any(${param('kinds')})`,
+      ),
+    )
+    .orderBy(desc(transactions.sequence))
+    .limit(param('limit'));
+}
+
+export const selectSubscriptionPage = prepareQuery((db) =>
+  buildPageQuery(db, eq(transactions.subscriptionId, param('subscriptionId'))),
+);
+
+/** Selects what the subscription paid for other numbers. */
+export const selectOtherNumberPage = prepareQuery((db) =>
+  buildPageQuery(
+    db,
+    and(
+      eq(transactions.creatorId, param('subscriptionId')),
+      sql`${transactions.creatorId} is distinct from ${transactions.subscriptionId}`,
+    ),
+  ),
+);
+
+export const selectMainChanges = prepareQuery((db) =>
+  db
+    .select({ createdAt: transactions.createdAt, mainChangeMMK: transactions.mainChangeMMK })
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.subscriptionId, param('subscriptionId')),
+        eq(transactions.kind, param('kind')),
+        gte(transactions.createdAt, param('startTime')),
+      ),
+    ),
+);

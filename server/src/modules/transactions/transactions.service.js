@@ -7,7 +7,7 @@ import * as repository from './transactions.repository.js';
 const REF_GROUP_LENGTH = 5;
 
 /** Kinds that a linked owner does not see. */
-const HOLDER_ONLY_KINDS = ['loan', 'loanRepay', 'game'];
+export const HOLDER_ONLY_KINDS = ['loan', 'loanRepay', 'game'];
 
 const TRANSACTION_DEFAULTS = {
   subtype: null,
@@ -24,16 +24,26 @@ const TRANSACTION_DEFAULTS = {
   holderDetails: {},
 };
 
-/** Stores a transaction. `draft` has `id`, `kind`, `amountMMK` and any key of TRANSACTION_DEFAULTS. */
-export async function recordTransaction(context, draft) {
-  const transaction = {
+function completeDraft(context, draft) {
+  return {
     ...TRANSACTION_DEFAULTS,
     ref: `${generateCode(REF_GROUP_LENGTH)}-${generateCode(REF_GROUP_LENGTH)}`,
     createdAt: context.clock.now(),
     ...draft,
   };
+}
+
+/** Stores a transaction. `draft` has `id`, `kind`, `amountMMK` and any key of TRANSACTION_DEFAULTS. */
+export async function recordTransaction(context, draft) {
+  const transaction = completeDraft(context, draft);
   await repository.insertTransaction(context.db, transaction);
   return transaction;
+}
+
+/** Stores many drafts, in order, with one statement. */
+export function recordTransactions(context, drafts) {
+  const rows = drafts.map((draft) => completeDraft(context, draft));
+  return repository.insertTransactions(context.db, rows);
 }
 
 /** Ends a pending transaction. Resolves to undefined if it has already ended, so it ends once. */

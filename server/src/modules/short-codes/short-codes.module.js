@@ -1,0 +1,3 @@
+import { shortCodeRoutes } from './short-codes.routes.js';
+
+export default { routes: shortCodeRoutes };
