@@ -13,7 +13,7 @@ const DAY_FACTORS = [
 const DAILY_AVERAGES = [
   // login, from daysAgo, to daysAgo, MB, minutes, SMS
   ['regular', 30, 18, 540, 13, 4],
-  ['regular', 17, 0, 530, 9, 3],
+  ['regular', 17, 0, 495, 9, 3],
   ['family', 25, 12, 0, 8, 0],
   ['family', 11, 7, 0, 6, 1],
   ['family', 5, 0, 325, 7, 1],

@@ -43,3 +43,9 @@ export async function getHistoryPage(
 export function listMainChanges(context, { subscriptionId, kind, startTime }) {
   return repository.selectMainChanges(context.db, { subscriptionId, kind, startTime });
 }
+
+/** Lists a subscription's newest stored transactions of every kind, for staff. */
+export function listRecentTransactions(context, subscriptionId, limit) {
+  const page = { subscriptionId, kinds: TRANSACTION_KINDS, cursor: Number.MAX_SAFE_INTEGER, limit };
+  return repository.selectSubscriptionPage(context.db, page);
+}
