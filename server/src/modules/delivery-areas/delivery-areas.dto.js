@@ -1,16 +1,17 @@
 import { z } from 'zod';
-import { booleanField, keyField, textField } from '../../shared/http/fields.js';
+import { externalIdField } from '../../shared/http/external-id-field.js';
+import { textField } from '../../shared/http/fields.js';
 
 const nameField = () => textField({ maxLength: 100 });
 
 export const deliveryAreaImportRow = z.object({
-  regionCode: keyField(),
+  regionCode: externalIdField(),
   regionNameEn: nameField(),
   regionNameMy: nameField(),
-  code: keyField(),
+  code: externalIdField(),
   nameEn: nameField(),
   nameMy: nameField(),
-  isActive: booleanField().default(true),
+  isActive: z.stringbool().default(true),
 });
 
 const areaDto = z.object({ code: z.string(), name: z.string(), nameMy: z.string() });

@@ -1,6 +1,8 @@
 import { normalizeNumberPattern } from '../../contract/number-pattern.js';
 import { PAGE_SIZE } from '../../shared/http/paging.js';
-import { assertOnNet, findActiveSubscription } from '../subscriptions/subscriptions.service.js';
+import { isOnNet } from '../operators/operators.service.js';
+import { findActiveSubscription } from '../subscriptions/subscriptions.service.js';
+import { numberErrors } from './numbers.errors.js';
 import * as repository from './numbers.repository.js';
 
 const QUERY_BY_MATCH_TYPE = {
@@ -28,7 +30,12 @@ export async function searchNumbers(context, { matchType, pattern: typedPattern,
 
 /** Skips numbers that have a subscription, so that an old file cannot put them on sale again. */
 export async function saveNumbers(context, rows) {
-  for (const { msisdn } of rows) assertOnNet(context, msisdn);
+  const rowIndex = rows.findIndex(({ msisdn }) => !isOnNet(context, msisdn));
+  if (rowIndex >= 0) {
+    const { msisdn } = rows[rowIndex];
+    throw numberErrors.INVENTORY_NUMBER_OFF_NET({ rowIndex, column: 'msisdn', msisdn });
+  }
+
   const subscriptions = await Promise.all(
     rows.map(({ msisdn }) => findActiveSubscription(context, msisdn)),
   );

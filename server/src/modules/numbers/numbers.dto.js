@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { NUMBER_MATCH_TYPES } from '../../contract/number-pattern.js';
-import { booleanField, numericTextField, timeField } from '../../shared/http/fields.js';
+import { numericTextField, timeField } from '../../shared/http/fields.js';
 import { msisdnField } from '../operators/operators.dto.js';
 
 export const numberSearchQuery = z.strictObject({
@@ -16,7 +16,7 @@ export const numberHoldBody = z.strictObject({ msisdn: msisdnField() });
 
 export const numberImportRow = z.object({
   msisdn: msisdnField(),
-  isActive: booleanField().default(true),
+  isActive: z.stringbool().default(true),
 });
 
 export const freeNumberDto = z.object({ msisdn: z.string() });

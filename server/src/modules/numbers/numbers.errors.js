@@ -16,4 +16,8 @@ export const numberErrors = defineErrors({
     en: 'This number is not held for you any more. Reserve it again or choose another one.',
     my: 'ဤနံပါတ်ကို သင့်အတွက် ကြိုယူထားခြင်း မရှိတော့ပါ။ ထပ်မံ ကြိုယူပါ သို့မဟုတ် အခြားနံပါတ် ရွေးပါ။',
   },
+  INVENTORY_NUMBER_OFF_NET: {
+    status: 422,
+    technical: ({ msisdn }) => `${msisdn} starts with none of ON_NET_PREFIXES`,
+  },
 });

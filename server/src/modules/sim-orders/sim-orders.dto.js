@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { integerField, keyField, textField, timeField } from '../../shared/http/fields.js';
+import { externalIdField } from '../../shared/http/external-id-field.js';
+import { integerField, textField, timeField } from '../../shared/http/fields.js';
 import { cursorField } from '../../shared/http/paging.js';
 import { msisdnField } from '../operators/operators.dto.js';
 import { transactionDto } from '../transactions/transactions.dto.js';
@@ -17,8 +18,8 @@ const orderFields = z.strictObject({
   simType: simTypeField(),
   reservedMsisdn: msisdnField().optional(),
   address: z.strictObject({
-    region: keyField().describe('A region code of GET /delivery-areas'),
-    township: keyField().describe('A township code of that region'),
+    region: externalIdField().describe('A region code of GET /delivery-areas'),
+    township: externalIdField().describe('A township code of that region'),
     street: textField({ maxLength: MAX_STREET_LENGTH }),
   }),
   contactMsisdn: msisdnField(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { normalizeDigits, toAsciiDigits } from '../../contract/digits.js';
 import { WEEKDAYS } from '../../contract/opening-hours.js';
-import { booleanField, keyField, numericTextField, textField } from '../../shared/http/fields.js';
+import { externalIdField } from '../../shared/http/external-id-field.js';
+import { numericTextField, textField } from '../../shared/http/fields.js';
 
 /** Myanmar's bounding box, which also detects swapped coordinates. */
 const LATITUDE_RANGE = { min: 9, max: 29 };
@@ -51,7 +52,7 @@ const phoneField = () =>
     );
 
 export const storeImportRow = z.object({
-  id: keyField(),
+  id: externalIdField(),
   name: textField({ maxLength: 100 }),
   nameMy: textField({ maxLength: 100 }),
   address: textField({ maxLength: 200 }),
@@ -61,7 +62,7 @@ export const storeImportRow = z.object({
   hours: hoursField(),
   closedDays: closedDaysField().default([]),
   phone: phoneField().default(null),
-  isActive: booleanField().default(true),
+  isActive: z.stringbool().default(true),
 });
 
 export const storeDto = z
