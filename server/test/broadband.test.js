@@ -8,6 +8,7 @@ import {
 import { createWallet } from '../dev/factories/wallets.js';
 import { saveLink } from '../src/modules/broadband/links.service.js';
 import { getAccountBalance } from '../src/modules/ledger/ledger.service.js';
+import { reverseTransaction } from '../src/modules/support/reversals.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -208,6 +209,15 @@ describe('a payment', () => {
     expect((await relative.get('/broadband/payments')).body.items[0]).not.toHaveProperty(
       'transactionId',
     );
+  });
+
+  test('loses its 30 days when staff reverse it', async () => {
+    const customer = await createCustomer({ dueDate: '2027-01-21' });
+    const { id } = (await customer.payBill()).body;
+
+    await reverseTransaction(server.context, id);
+
+    expect((await customer.getAccount()).dueDate).toBe('2027-01-21');
   });
 
   test('survives an import of an older row', async () => {

@@ -9,6 +9,8 @@ import { TEST_WALLET_PIN, createWallet } from '../dev/factories/wallets.js';
 import { DAY_MS, HOUR_MS } from '../src/contract/myanmar-time.js';
 import { saveDeliveryAreas } from '../src/modules/delivery-areas/delivery-areas.service.js';
 import { getAccountBalance } from '../src/modules/ledger/ledger.service.js';
+import { terminateSubscription } from '../src/modules/subscriptions/subscriptions.service.js';
+import { deleteUser } from '../src/modules/users/deletion.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -234,6 +236,37 @@ describe('cancelling', () => {
     await setStatuses(orderId, ['packed', 'shipped', 'cancelled']);
 
     expect(await subscriber.getWalletBalance()).toBe(5000);
+  });
+});
+
+test('terminating the number refunds its unshipped order', async () => {
+  const subscriber = await createWalletHolder(5000);
+  await createSimOrder(server.context, subscriber, WALLET_PAYMENT);
+
+  await terminateSubscription(server.context, subscriber.msisdn);
+
+  expect(await subscriber.getWalletBalance()).toBe(5000);
+});
+
+describe('deleting the account', () => {
+  test('is refused while an order is open', async () => {
+    const subscriber = await server.createSubscriber();
+    await createSimOrder(server.context, subscriber);
+
+    const deletion = deleteUser(server.context, subscriber);
+
+    await expect(deletion).rejects.toMatchObject({ code: 'SIM_ORDER_OPEN' });
+  });
+
+  test("erases a delivered order's address", async () => {
+    const subscriber = await server.createSubscriber();
+    const orderId = await createSimOrder(server.context, subscriber);
+    await setStatuses(orderId, ['packed', 'shipped', 'delivered']);
+
+    await deleteUser(server.context, subscriber);
+
+    const { body } = await admin.get('/admin/sim-orders', { status: 'delivered' });
+    expect(body.items.map((order) => order.id)).not.toContain(orderId);
   });
 });
 

@@ -5,7 +5,11 @@ import { saveStores } from '../../src/modules/stores/stores.service.js';
 import { DELIVERY_AREAS } from '../data/delivery-areas.js';
 import { FREE_NUMBERS } from '../data/numbers.js';
 import { STORES } from '../data/stores.js';
-import { createBroadbandAccount, createLinkedBroadbandAccount } from '../factories/broadband.js';
+import {
+  createBroadbandAccount,
+  createLinkedBroadbandAccount,
+  payBroadbandBill,
+} from '../factories/broadband.js';
 import { createHeldNumber, createSimOrder } from '../factories/sim-orders.js';
 
 const LINKED_ACCOUNT_NO = '70012345';
@@ -23,7 +27,8 @@ export default [
     },
   },
   {
-    daysAgo: 27,
+    daysAgo: 57,
+    time: '19:00',
     async run(context, { regular, heavy }) {
       await createLinkedBroadbandAccount(context, regular, {
         accountNo: LINKED_ACCOUNT_NO,
@@ -33,10 +38,15 @@ export default [
       await createBroadbandAccount(context, {
         accountNo: UNLINKED_ACCOUNT_NO,
         contactMsisdn: heavy.msisdn,
-        dueInDays: 24,
+        dueInDays: 55,
       });
     },
   },
+  ...[57, 27].map((daysAgo) => ({
+    daysAgo,
+    time: '19:30',
+    run: (context, { regular }) => payBroadbandBill(context, regular, LINKED_ACCOUNT_NO),
+  })),
   {
     daysAgo: 2,
     time: '18:24',

@@ -1,6 +1,6 @@
 import { HOUR_MS, addMilliseconds } from '../../contract/myanmar-time.js';
-import { acquireAdvisoryLock } from '../../shared/db/advisory-locks.js';
 import { runTransaction } from '../../shared/db/database.js';
+import { lockUser } from '../users/users.service.js';
 import { numberErrors } from './numbers.errors.js';
 import * as repository from './numbers.repository.js';
 
@@ -11,10 +11,10 @@ export function listHolds(context, subscriptionId) {
 }
 
 /** Holding a number again returns the existing hold and does not extend it. */
-export function holdNumber(context, { subscriptionId, msisdn }) {
+export function holdNumber(context, { userId, subscriptionId }, msisdn) {
   const { maxHoldCount, holdHours } = HOLD_LIMITS;
   return runTransaction(context, async (context) => {
-    await acquireAdvisoryLock(context.db, `number-holds:${subscriptionId}`);
+    await lockUser(context, userId);
     const holds = await listHolds(context, subscriptionId);
     const existingHold = holds.find((hold) => hold.msisdn === msisdn);
     if (existingHold) return existingHold;

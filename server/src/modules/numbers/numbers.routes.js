@@ -32,8 +32,7 @@ export const numberRoutes = [
     access: 'subscriber',
     body: numberHoldBody,
     response: numberHoldDto,
-    handle: (context, { actor, body }) =>
-      holdNumber(context, { subscriptionId: actor.subscriptionId, msisdn: body.msisdn }),
+    handle: (context, { actor, body }) => holdNumber(context, actor, body.msisdn),
   },
   {
     method: 'delete',

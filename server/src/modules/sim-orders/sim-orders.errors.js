@@ -29,9 +29,4 @@ export const simOrderErrors = defineErrors({
     technical: ({ currentStatus, requestedStatus }) =>
       `status cannot change from "${currentStatus}" to "${requestedStatus}"`,
   },
-  SIM_ORDER_NOT_REVERSIBLE: {
-    status: 409,
-    technical: ({ id }) =>
-      `Transaction ${id} is not the payment of a delivered SIM order; cancelling an order refunds it`,
-  },
 });

@@ -1,7 +1,7 @@
 import { cancelUnshippedOrders } from './order-progress.service.js';
 import { MAX_STREET_LENGTH, simOrderConfigDto } from './sim-orders.dto.js';
 import { simOrderRoutes } from './sim-orders.routes.js';
-import { SIM_PRICE_MMK, assertOrderReversible, eraseOrders } from './sim-orders.service.js';
+import { SIM_PRICE_MMK, eraseOrders } from './sim-orders.service.js';
 
 export default {
   routes: simOrderRoutes,
@@ -14,8 +14,6 @@ export default {
   listeners: {
     'subscription.terminated': (context, { subscription }) =>
       cancelUnshippedOrders(context, subscription.id),
-    'transaction.reversed': (context, { transaction }) =>
-      assertOrderReversible(context, transaction),
     'user.deleting': (context, { actor }) => eraseOrders(context, actor.subscriptionId),
   },
 };

@@ -1,9 +1,9 @@
-import { acquireAdvisoryLock } from '../../shared/db/advisory-locks.js';
 import { PAGE_SIZE } from '../../shared/http/paging.js';
 import { generateCode } from '../../shared/secrets.js';
 import { resolveAddress } from '../delivery-areas/delivery-areas.service.js';
 import { assignHeldNumber } from '../numbers/holds.service.js';
 import { assertExpectedPrice, executePayment } from '../payments/payments.service.js';
+import { lockUser } from '../users/users.service.js';
 import { authorizeWalletDebit } from '../wallet/wallet-debit.service.js';
 import { chargeOrder } from './order-payments.service.js';
 import { notifyOrderProgress } from './order-progress.service.js';
@@ -17,9 +17,7 @@ export const SIM_PRICE_MMK = 1500;
 const MAX_OPEN_ORDER_COUNT = 3;
 const ORDER_NO_LENGTH = 7;
 
-/** Until the caller's transaction ends, the subscription's other orders wait. */
 async function countOpenOrders(context, subscriptionId) {
-  await acquireAdvisoryLock(context.db, `sim-orders:${subscriptionId}`);
   const orders = await repository.selectOrdersInStatusesForUpdate(
     context.db,
     subscriptionId,
@@ -66,6 +64,7 @@ export function placeOrder(context, actor, payment, request) {
     },
     async perform(context, wallet) {
       assertExpectedPrice(SIM_PRICE_MMK, request.expectedPriceMMK);
+      await lockUser(context, actor.userId);
       const order = await createOrder(context, { id: payment.id, subscriptionId }, request);
       const draft = await chargeOrder(context, order, wallet);
       await notifyOrderProgress(context, order);
@@ -95,11 +94,4 @@ export function listOrdersByStatus(context, { status, cursor }) {
 export async function eraseOrders(context, subscriptionId) {
   if ((await countOpenOrders(context, subscriptionId)) > 0) throw simOrderErrors.SIM_ORDER_OPEN();
   await repository.deleteOrders(context.db, subscriptionId);
-}
-
-/** Only a delivered order may be reversed: cancelling any other would refund it a second time. */
-export async function assertOrderReversible(context, { id, kind }) {
-  if (kind !== 'simOrder') return;
-  const order = await repository.selectOrder(context.db, { id });
-  if (order?.status !== 'delivered') throw simOrderErrors.SIM_ORDER_NOT_REVERSIBLE({ id });
 }
