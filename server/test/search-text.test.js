@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { matchesSearchQuery, normalizeSearchText } from '../src/contract/search-text.js';
 
 describe('normalizeSearchText', () => {
