@@ -8,6 +8,7 @@ const { msisdn, digits, reversedDigits, holderSubscriptionId, holdExpiresAt, ord
 
 /** Appended to a prefix, gives the upper bound of the digit strings that start with it. */
 const HIGHEST_DIGITS = '9999999999';
+const MAX_SCANNED_PATTERN_LENGTH = 3;
 const NO_HOLD = { holderSubscriptionId: null, holdExpiresAt: null };
 
 const holdColumns = { msisdn, expiresAt: holdExpiresAt };
@@ -49,9 +50,15 @@ export function selectFreeNumbersEnding(db, { pattern, ...page }) {
   return selectByReversedPrefix(db, { prefix: [...pattern].reverse().join(''), ...page });
 }
 
-/** `pattern` holds digits only. Not prepared: the best index depends on the pattern's length. */
+/**
+ * `pattern` holds digits only. A short pattern matches so often that a scan in `digits` order fills
+ * a page early. A longer one uses the trigram index, which only `like` can.
+ */
 export function selectFreeNumbersContaining(db, { pattern, ...page }) {
-  const condition = like(digits, `%${pattern}%`);
+  const condition =
+    pattern.length <= MAX_SCANNED_PATTERN_LENGTH
+      ? sql`strpos(${digits}, ${pattern}) > 0`
+      : like(digits, `%${pattern}%`);
   return buildSearchQuery(db, { sortColumn: digits, condition, ...page });
 }
 
