@@ -1,8 +1,7 @@
 import { addSpending, createReferee } from '../dev/factories/loyalty.js';
 import { DAY_MS } from '../src/contract/myanmar-time.js';
 import { terminateSubscription } from '../src/modules/subscriptions/subscriptions.service.js';
-import { runTransaction } from '../src/shared/db/database.js';
-import { emitEvent } from '../src/shared/modules.js';
+import { completeOtp } from './support/codes.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { buildPackOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -102,11 +101,13 @@ describe('entering a code', () => {
   test('is not reopened by a new account on the same subscription', async () => {
     const subscriber = await server.createSubscriber();
     server.clock.advance(7 * DAY_MS);
-    const user = { id: subscriber.userId, subscriptionId: subscriber.subscriptionId };
+    const { msisdn } = subscriber;
+    await subscriber.post('/me/deletion/code').expect(200);
+    await subscriber.post('/me/deletion', { code: server.outbox.getLastCode(msisdn) }).expect(204);
 
-    await runTransaction(server.context, (context) => emitEvent(context, 'user.created', { user }));
+    const { body } = await completeOtp(server, server.anonymous, { msisdn });
 
-    expect((await getSummary(subscriber)).entryDeadline).toBeNull();
+    expect((await getSummary(server.createClient(body.token))).entryDeadline).toBeNull();
   });
 });
 

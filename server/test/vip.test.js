@@ -1,10 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { SEINPAN_PACKS } from '../dev/data/packs.js';
+import { linkNumber } from '../dev/factories/links.js';
 import { addSpending } from '../dev/factories/loyalty.js';
 import { buyPack } from '../dev/factories/subscribers.js';
 import { DAY_MS } from '../src/contract/myanmar-time.js';
+import { reverseTransaction } from '../src/modules/support/reversals.service.js';
+import { recordSpending } from '../src/modules/vip/spending.service.js';
 import { getVipStatus, getVipTier } from '../src/modules/vip/vip.service.js';
-import { reverseSpending, recordSpending } from '../src/modules/vip/spending.service.js';
 import { buildPackOrder } from './support/orders.js';
 import { START_TIME, useTestServer } from './support/test-server.js';
 
@@ -34,6 +36,17 @@ test('a pack purchase raises the tier on Home and in the profile', async () => {
 
   expect((await subscriber.get('/home')).body.vipTier).toBe('silver');
   expect((await subscriber.get('/me')).body.vipTier).toBe('silver');
+});
+
+test("a linked number's Home has no tier", async () => {
+  const owner = await server.createSubscriber();
+  const holder = await server.createSubscriber();
+  await linkNumber(server.context, owner, holder, 'Mother');
+  await addSpending(server.context, holder, 30_000);
+
+  const response = await owner.get('/home', { msisdn: holder.msisdn });
+
+  expect(response.body.vipTier).toBeNull();
 });
 
 test('a top-up is not spending', async () => {
@@ -69,7 +82,7 @@ test('a reversed pack no longer counts', async () => {
   const transaction = await buyPack(server.context, subscriber, SEINPAN_PACKS['combo-max']);
   server.clock.advance(5 * DAY_MS);
 
-  await reverseSpending(server.context, transaction);
+  await reverseTransaction(server.context, transaction.id);
 
   expect((await subscriber.get('/vip')).body).toMatchObject({ tier: 'none', spentMMK: 0 });
 });
