@@ -182,7 +182,7 @@ test('the ledger has a running balance for each charge of a batch', async () => 
   ]);
 });
 
-describe('bad records', () => {
+describe('input', () => {
   test.each([
     ['an unknown number', { msisdn: '+959650000001' }, 'has no active subscription'],
     ['an invalid number', { msisdn: '12' }, 'has no active subscription'],
@@ -210,6 +210,14 @@ describe('bad records', () => {
 
     expect(response.status).toBe(400);
     expect(response.body.message).toContain('records.0.dataMB');
+  });
+
+  test('a number in national format is accepted', async () => {
+    const { msisdn } = await server.createSubscriber({ mainMMK: 1000 });
+
+    const result = await sendRecord({ msisdn: msisdn.replace('+95', '0') }, { sms: 1 });
+
+    expect(result.chargedMMK).toBe(15);
   });
 
   test('an empty batch has no results', async () => {

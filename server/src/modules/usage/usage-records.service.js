@@ -13,6 +13,10 @@ import * as repository from './usage.repository.js';
 /** An older record can be neither matched to its buckets nor recognized as a repeat. */
 const MAX_AGE_DAYS = EXPIRED_BUCKET_RETENTION_DAYS;
 const MAX_FUTURE_DAYS = 1;
+const STORED_MSISDN_FORMAT = /^\+959\d{7,9}$/;
+
+/** Parsing is the costliest step per record, and a number in the stored format needs none. */
+const normalizeMsisdn = (text) => (STORED_MSISDN_FORMAT.test(text) ? text : parseMsisdn(text));
 
 const getRecordKey = ({ subscriptionId, id }) => `${subscriptionId} ${id}`;
 
@@ -20,7 +24,9 @@ const getRecordKey = ({ subscriptionId, id }) => `${subscriptionId} ${id}`;
 async function findSubscriptions(context, records) {
   const sentMsisdns = [...new Set(records.map((record) => record.msisdn))];
   const subscriptions = await Promise.all(
-    sentMsisdns.map(parseMsisdn).map((msisdn) => msisdn && findActiveSubscription(context, msisdn)),
+    sentMsisdns
+      .map(normalizeMsisdn)
+      .map((msisdn) => msisdn && findActiveSubscription(context, msisdn)),
   );
   return new Map(sentMsisdns.map((msisdn, index) => [msisdn, subscriptions[index]]));
 }

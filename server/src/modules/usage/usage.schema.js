@@ -26,7 +26,8 @@ export const usageRecords = pgTable(
   'usage_records',
   {
     id: text().notNull(),
-    subscriptionId: subscriptionIdColumn(),
+    // No foreign key: its check would cost a row lock for every record.
+    subscriptionId: uuid().notNull(),
     occurredAt: timeColumn().notNull(),
     chargedMMK: moneyColumn('charged_mmk').notNull(),
     unpaidDataMB: integer('unpaid_data_mb').notNull(),
