@@ -40,6 +40,7 @@ describe('Home', () => {
 
   test.each([
     ['is withdrawn', { isActive: false }],
+    ['moves to another operator', { operator: 'MPT' }],
     ['costs no more than the offer', { priceMMK: 3900 }],
   ])('hides an offer whose pack %s', async (_, packChange) => {
     const { holder } = await createOfferHolder();

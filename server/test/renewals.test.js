@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/contract/myanmar-time.js';
 import { savePacks } from '../src/modules/packs/catalog.service.js';
 import { listRenewals as listStoredRenewals } from '../src/modules/renewals/renewals.service.js';
 import { terminateSubscription } from '../src/modules/subscriptions/subscriptions.service.js';
+import { reverseTransaction } from '../src/modules/support/reversals.service.js';
 import { runConcurrently } from './support/concurrency.js';
 import { buildPackOrder, buildWalletPackOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -226,6 +227,16 @@ describe('cancelling', () => {
     await stranger.delete(`/renewals/${id}`).expect(404);
 
     expect(await listRenewals(holder)).toHaveLength(1);
+  });
+
+  test('follows a reversal of the purchase', async () => {
+    const subscriber = await server.createSubscriber({ mainMMK: 5000 });
+    const order = buildPackOrder('weekly-3', { autoRenew: true });
+    const { body: receipt } = await subscriber.pay('/packs/purchase', order).expect(200);
+
+    await reverseTransaction(server.context, receipt.id);
+
+    expect(await listRenewals(subscriber)).toEqual([]);
   });
 
   test('follows a termination', async () => {

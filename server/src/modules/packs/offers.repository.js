@@ -5,6 +5,7 @@ import {
   prepareBatchQuery,
   prepareBatchRowQuery,
 } from '../../shared/db/queries.js';
+import { ON_NET_OPERATOR } from '../operators/operators.service.js';
 import { packColumns } from './packs.repository.js';
 import { offers, packs } from './packs.schema.js';
 
@@ -27,6 +28,7 @@ export const selectOpenOffers = prepareBatchQuery('subscriptionId', (db) =>
         isUnused,
         gt(offers.expiresAt, param('now')),
         eq(packs.isActive, true),
+        eq(packs.operator, ON_NET_OPERATOR),
         lt(offers.priceMMK, packs.priceMMK),
       ),
     )

@@ -2,7 +2,7 @@ import { buildScreenLink } from '../../contract/links.js';
 import { addMilliseconds, HOUR_MS } from '../../contract/myanmar-time.js';
 import { runTransaction } from '../../shared/db/database.js';
 import { enqueueJob } from '../../shared/jobs/queue.js';
-import { getMainBalance } from '../balances/main-balance.service.js';
+import { getMainValidity } from '../balances/main-balance.service.js';
 import { addInboxEntry } from '../inbox/inbox.service.js';
 import { lockAccounts } from '../ledger/ledger.service.js';
 import { findPack } from '../packs/catalog.service.js';
@@ -68,14 +68,11 @@ async function chargeRenewal(context, renewal, pack) {
   await notifySubscriber(context, renewal, 'renewed', buildRenewedTexts(pack));
 }
 
-async function chargeOrSkipRenewal(context, renewal) {
+async function chargeOrSkipRenewal(context, renewal, mainMMK) {
   const { pack: agreedPack, subscriptionId } = renewal;
   const pack = agreedPack.id ? await findPack(context, agreedPack.id) : buildCustomPack(agreedPack);
-  const skipReason = findSkipReason(
-    agreedPack,
-    pack,
-    await getMainBalance(context, subscriptionId),
-  );
+  const { isExpired } = await getMainValidity(context, subscriptionId);
+  const skipReason = findSkipReason(agreedPack, pack, { mainMMK, isExpired });
   if (skipReason) await skipRenewal(context, renewal, skipReason);
   else await chargeRenewal(context, renewal, pack);
 }
@@ -84,7 +81,7 @@ async function chargeOrSkipRenewal(context, renewal) {
 export function processRenewal(context, { id, subscriptionId }) {
   return runTransaction(context, async (context) => {
     // A purchase also locks the account before the renewal; the same order prevents deadlocks.
-    await lockAccounts(context, [subscriptionId]);
+    const mainMMK = (await lockAccounts(context, [subscriptionId])).get(subscriptionId);
     const renewal = await repository.selectDueRenewalForUpdate(
       context.db,
       id,
@@ -92,7 +89,7 @@ export function processRenewal(context, { id, subscriptionId }) {
     );
     if (!renewal) return;
 
-    if (renewal.isNoticeSent) await chargeOrSkipRenewal(context, renewal);
+    if (renewal.isNoticeSent) await chargeOrSkipRenewal(context, renewal, mainMMK);
     else await sendNotice(context, renewal);
   });
 }
