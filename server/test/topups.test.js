@@ -1,7 +1,9 @@
 import { HOUR_MS } from '../src/contract/myanmar-time.js';
+import { reverseTransaction } from '../src/modules/support/reversals.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { createVoucherOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
+import { createWalletUser } from './support/wallets.js';
 
 const server = useTestServer();
 
@@ -88,5 +90,49 @@ describe('wrong card PINs', () => {
     const response = await subscriber.pay('/topups', WRONG_ORDER);
 
     expect(response.status).toBe(423);
+  });
+});
+
+test('a card can be used again after staff reverse its top-up', async () => {
+  const subscriber = await server.createSubscriber();
+  const order = await createVoucherOrder(server, 1000);
+  await reverseTransaction(server.context, (await subscriber.pay('/topups', order)).body.id);
+
+  const response = await subscriber.pay('/topups', order);
+
+  expect(response.body).toMatchObject({ status: 'success', mainBalanceMMK: 1000 });
+});
+
+describe('a top-up from the wallet', () => {
+  test('moves the amount to the main balance', async () => {
+    const user = await createWalletUser(server, { balanceMMK: 10_000 });
+
+    const response = await user.topUp(3000);
+
+    expect(response.body).toMatchObject({ mainBalanceMMK: 3000, walletBalanceMMK: 7000 });
+  });
+
+  test.each([999, 100_001])('of %i MMK is out of range', async (amountMMK) => {
+    const user = await createWalletUser(server, { balanceMMK: 200_000 });
+
+    expect((await user.topUp(amountMMK)).body.code).toBe('OUT_OF_RANGE');
+  });
+
+  test("above the wallet's balance changes neither balance", async () => {
+    const user = await createWalletUser(server, { balanceMMK: 2000 });
+
+    await user.topUp(3000).expect(422);
+
+    expect([await user.getWalletBalance(), (await user.getBalance()).mainMMK]).toEqual([2000, 0]);
+  });
+
+  test('for another number sends its holder an SMS', async () => {
+    const user = await createWalletUser(server);
+    const { msisdn } = await server.createSubscriber();
+    await user.topUp(3000, { msisdn });
+
+    await server.runQueuedJobs();
+
+    expect(server.outbox.listMessagesTo(msisdn)[0].text).toContain('with 3,000 MMK');
   });
 });

@@ -22,6 +22,7 @@ export const topupBody = z.discriminatedUnion('paymentSource', [
 export const topupDto = transactionDto.extend({
   voucherLastDigits: z.string().optional(),
   walletBalanceMMK: z.int().optional(),
+  loanRepayment: z.object({ amountMMK: z.int(), owedMMK: z.int() }).optional(),
   operator: z.string().optional(),
 });
 
