@@ -1,0 +1,52 @@
+import { useFormat } from '../../hooks/useFormat';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { getTransactionKey } from '../../lib/payments';
+import { queryClient } from '../../lib/queryCache';
+import { Column, ListRow, Text } from '../ui';
+import { describeTransaction } from './describeTransaction';
+
+const TONE_BY_STATUS = { pending: 'warning', failed: 'danger' };
+
+/**
+ * A history row that opens its receipt. `changeMMK` is the signed effect on the listed balance;
+ * `caption` replaces the currency below it, and `timeLabel` the time of day.
+ */
+export function TransactionRow({ transaction, changeMMK, caption, timeLabel }) {
+  const format = useFormat();
+  const { t, formatNumber, formatSignedNumber, formatTime } = format;
+  const { openScreen } = useOpenScreen();
+  const { icon, tone, title, subtitle } = describeTransaction(transaction, format);
+  const statusTone = TONE_BY_STATUS[transaction.status];
+
+  function openReceipt() {
+    // The row's own data opens the receipt at once, offline too.
+    queryClient.setQueryData(getTransactionKey(transaction.id), transaction, { updatedAt: 1 });
+    openScreen('Receipt', { transactionId: transaction.id });
+  }
+
+  const amounts = (
+    <Column align="flex-end">
+      <Text variant="rowTitle" tone={changeMMK > 0 ? 'success' : 'text'}>
+        {changeMMK ? formatSignedNumber(changeMMK) : formatNumber(transaction.amountMMK)}
+      </Text>
+      <Text variant="secondary" tone={statusTone}>
+        {statusTone
+          ? t(`payment.statuses.${transaction.status}`)
+          : (caption ?? t('common.currency'))}
+      </Text>
+    </Column>
+  );
+  const details = [subtitle, timeLabel ?? formatTime(transaction.createdAt)]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={title}
+      subtitle={details}
+      trailing={amounts}
+      onPress={openReceipt}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+// The app's one import of the dependency-free code that it shares with the server.
+export * from '../../server/src/contract/custom-pack-price';
+export * from '../../server/src/contract/digits';
+export * from '../../server/src/contract/format';
+export * from '../../server/src/contract/links';
+export * from '../../server/src/contract/myanmar-time';
+export * from '../../server/src/contract/search-text';

@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import { useAccountStore } from '../lib/stores/accountStore';
+import { usePreferencesStore } from '../lib/stores/preferencesStore';
+import { authRoutes } from '../screens/auth/routes';
+import { useTheme } from '../theme';
+import { linking } from './linking';
+import { stackRoutes } from './stackRoutes';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator();
+
+const SIGNED_IN_ROUTES = { Tabs: () => Tabs, ...stackRoutes };
+const LANGUAGE_ROUTES = {
+  Language: () => require('../screens/auth/LanguageScreen').LanguageScreen,
+};
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const DOCUMENT_TITLE = { formatter: () => 'Seinpan' };
+
+function useRoutes() {
+  const hasLanguage = usePreferencesStore((state) => state.language !== null);
+  const isSignedIn = useAccountStore((state) => state.user !== null);
+  if (isSignedIn) return SIGNED_IN_ROUTES;
+  return hasLanguage ? authRoutes : LANGUAGE_ROUTES;
+}
+
+export function RootNavigator() {
+  const { scheme, colors } = useTheme();
+  const routes = useRoutes();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {/* A link that arrives before sign-in, such as an invitation, opens after it. */}
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {Object.entries(routes).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+export const authRoutes = {
+  SignIn: () => require('./SignInScreen').SignInScreen,
+  SignInCode: () => require('./SignInCodeScreen').SignInCodeScreen,
+};

@@ -1,0 +1,3 @@
+export function AdviceCard() {
+  return null;
+}

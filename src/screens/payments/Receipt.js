@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { describeTransaction } from '../../components/transactions/describeTransaction';
+import { Button, IconButton, ListGroup, ListRow, Notice, Screen } from '../../components/ui';
+import { useFormat } from '../../hooks/useFormat';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { playErrorHaptic, playSuccessHaptic } from '../../lib/haptics';
+import { removePayment } from '../../lib/stores/paymentsStore';
+import { spacing, useTheme } from '../../theme';
+import { ReceiptDetails } from './ReceiptDetails';
+import { RetryButton } from './RetryButton';
+import { StatusHero } from './StatusHero';
+import { useShareReceipt } from './useShareReceipt';
+
+/** The server's answer to a payment. `payment` is this phone's record, if it has just sent it. */
+export function Receipt({ transaction, payment }) {
+  const format = useFormat();
+  const { t } = format;
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { openScreen } = useOpenScreen();
+  const { viewRef, isSharing, share } = useShareReceipt();
+  const [sentRequest] = useState(payment?.request);
+  const { id, status, amountMMK } = transaction;
+  const { successTitle, nextSteps } = describeTransaction(transaction, format);
+
+  useEffect(() => {
+    if (!sentRequest || status === 'pending') return;
+    removePayment(id);
+    if (status === 'success') playSuccessHaptic();
+    else playErrorHaptic();
+  }, [id, status, sentRequest]);
+
+  const canRetry = status === 'failed' && Boolean(sentRequest);
+  const footer = (
+    <>
+      {canRetry && (
+        <RetryButton
+          request={sentRequest}
+          onSent={(transactionId) => navigation.setParams({ transactionId })}
+        />
+      )}
+      <Button
+        variant={canRetry ? 'outline' : 'primary'}
+        label={t('common.done')}
+        onPress={() => (sentRequest ? navigation.popTo('Tabs') : navigation.goBack())}
+      />
+    </>
+  );
+  const shareButton = status === 'success' && (
+    <IconButton isFramed icon="share-2" label={t('payment.shareReceipt')} onPress={share} />
+  );
+
+  return (
+    <Screen footer={footer} trailing={shareButton}>
+      <View
+        ref={viewRef}
+        collapsable={false}
+        style={{
+          gap: spacing.md,
+          marginHorizontal: -spacing.gutter,
+          marginBottom: -spacing.md,
+          paddingHorizontal: spacing.gutter,
+          paddingBottom: spacing.md,
+          backgroundColor: colors.background,
+        }}
+      >
+        <StatusHero
+          key={status}
+          status={status}
+          title={status === 'success' ? successTitle : t(`payment.titles.${status}`)}
+          amountMMK={amountMMK}
+        />
+        {status === 'pending' && <Notice tone="warning" message={t('payment.inProgress')} />}
+        {status === 'failed' && <Notice tone="danger" message={t('payment.failedMessage')} />}
+        <ReceiptDetails transaction={transaction} hidesBalance={isSharing} />
+      </View>
+      {nextSteps.some(Boolean) && (
+        <ListGroup>
+          {nextSteps.filter(Boolean).map(({ screen, params, ...rowProps }) => (
+            <ListRow
+              key={rowProps.title}
+              onPress={() => openScreen(screen, params)}
+              {...rowProps}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export const paymentsRoutes = {
+  Receipt: () => require('./ReceiptScreen').ReceiptScreen,
+  Scanner: () => require('./ScannerScreen').ScannerScreen,
+};

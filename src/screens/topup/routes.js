@@ -1,0 +1,1 @@
+export const topupRoutes = { TopUp: () => require('./TopUpScreen').TopUpScreen };

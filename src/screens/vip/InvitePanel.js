@@ -1,0 +1,3 @@
+export function InvitePanel() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VipPill() {
+  return null;
+}
