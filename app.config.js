@@ -4,9 +4,10 @@ const nativeStrings = require('./assets/locales/en.json').ios;
 const APPLICATION_ID = 'com.seinpan.app';
 const BACKGROUND_COLOR = '#09090B';
 
-const { EXPO_PUBLIC_API_URL: apiUrl, GOOGLE_MAPS_API_KEY: mapsApiKey, NODE_ENV } = process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const mapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
-if (NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
   throw new Error(
     `A release build needs an https address in EXPO_PUBLIC_API_URL, received "${apiUrl ?? ''}"`,
   );

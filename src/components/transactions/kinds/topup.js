@@ -1,15 +1,15 @@
-export function describeTopup(transaction, { t, formatMoney }) {
-  const { loanRepaidMMK } = transaction;
+export function describeTopup({ paymentSource, loanRepayment }, { t, formatMoney }) {
   return {
     icon: 'zap',
     tone: 'success',
     title: t('topup.transactionTitle'),
-    subtitle: t(`payment.sources.${transaction.paymentSource}`),
+    subtitle: t(`payment.sources.${paymentSource}`),
     successTitle: t('topup.complete'),
     rows: [
-      loanRepaidMMK > 0 && {
+      loanRepayment && {
         label: t('topup.loanRepaid'),
-        value: `−${formatMoney(loanRepaidMMK)}`,
+        value: `−${formatMoney(loanRepayment.amountMMK)}`,
+        isPrivate: true,
       },
     ],
   };
