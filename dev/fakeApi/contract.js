@@ -18,8 +18,11 @@ function resolveSchema(schema) {
 
 /** Gives each required field that `value` omits an empty value, so that fixtures stay short. */
 function fillRequiredFields(unresolvedSchema, value) {
-  const schema = resolveSchema(unresolvedSchema);
-  const types = (schema.anyOf ?? schema.oneOf ?? [schema]).flatMap((variant) => variant.type);
+  const { anyOf, oneOf } = resolveSchema(unresolvedSchema);
+  const variants = (anyOf ?? oneOf ?? [unresolvedSchema]).map(resolveSchema);
+  const types = variants.flatMap((variant) => variant.type);
+  const schema =
+    variants.find(({ required }) => value?.[required?.[0]] !== undefined) ?? variants[0];
   if (value === null || (value === undefined && types.includes('null'))) return null;
   if (Array.isArray(value) && schema.items)
     return value.map((item) => fillRequiredFields(schema.items, item));

@@ -52,9 +52,7 @@ export function TabBar({ state, navigation, insets }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 56,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.sm + 2,

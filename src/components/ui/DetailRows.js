@@ -10,7 +10,7 @@ export function DetailRows({ rows }) {
         <Row key={label} gap={null}>
           <Text
             tone="secondary"
-            style={{ flexShrink: 0, maxWidth: '50%', marginRight: spacing.md }}
+            style={{ flexShrink: 0, maxWidth: '45%', marginRight: spacing.sm }}
           >
             {label}
           </Text>
