@@ -1,4 +1,5 @@
 import { linkNumber } from '../dev/factories/links.js';
+import { createWallet, fundWallet } from '../dev/factories/wallets.js';
 import { completeOtp, getWrongCode } from './support/codes.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -76,4 +77,31 @@ test('requesting the deletion code erases nothing', async () => {
   await requestDeletionCode(subscriber);
 
   expect((await subscriber.get('/linked-accounts')).body.items).toHaveLength(1);
+});
+
+test.each([
+  [
+    'the wallet has money',
+    (subscriber) => createWallet(server.context, subscriber, { balanceMMK: 1000 }),
+  ],
+  ['a loan is owed', (subscriber) => subscriber.pay('/loans', { amountMMK: 500 }).expect(200)],
+])('no deletion code is sent while %s', async (_, arrangeObstacle) => {
+  const subscriber = await server.createSubscriber();
+  await arrangeObstacle(subscriber);
+
+  const response = await subscriber.post('/me/deletion/code');
+
+  expect(response.status).toBe(409);
+  expect(server.outbox.getLastCode(subscriber.msisdn)).toBeUndefined();
+});
+
+test('money that arrives after the code was sent stops the deletion', async () => {
+  const subscriber = await server.createSubscriber();
+  await createWallet(server.context, subscriber);
+  const code = await requestDeletionCode(subscriber);
+  await fundWallet(server.context, subscriber.msisdn, 1000);
+
+  await subscriber.post('/me/deletion', { code }).expect(409);
+
+  expect((await subscriber.get('/wallet')).body.balanceMMK).toBe(1000);
 });
