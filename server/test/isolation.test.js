@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { DELIVERY_AREAS } from '../dev/data/delivery-areas.js';
 import { createWallet } from '../dev/factories/wallets.js';
+import { saveDeliveryAreas } from '../src/modules/delivery-areas/delivery-areas.service.js';
 import { isStaffPath } from '../src/shared/http/access.js';
 import { buildOpenApiDocument } from '../src/shared/http/openapi.js';
 import { collectList } from '../src/shared/modules.js';
@@ -9,6 +11,8 @@ import { useTestServer } from './support/test-server.js';
 const IDENTIFIER_FIELD = /(^id|Id|[mM]sisdn|No)s?$/;
 
 const server = useTestServer();
+
+beforeAll(() => saveDeliveryAreas(server.context, DELIVERY_AREAS));
 
 /** Lists the property names of a JSON schema, at any depth and in every variant. */
 function listFieldNames(schema = {}) {
