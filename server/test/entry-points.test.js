@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { promisify } from 'node:util';
 import { startHttpServer } from '../src/shared/http/listen.js';
 import { createApiClient } from './support/api-client.js';
+import { runCli } from './support/cli.js';
 import { startServerProcess } from './support/processes.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -12,14 +13,7 @@ const runScript = (args, env) =>
   promisify(execFile)(process.execPath, args, { env: { ...process.env, ...server.env, ...env } });
 
 async function createKeyByCli(role) {
-  const { stdout } = await runScript([
-    'src/cli.js',
-    'create-api-key',
-    '--name',
-    role,
-    '--role',
-    role,
-  ]);
+  const { stdout } = await runCli(server.env, ['create-api-key', '--name', role, '--role', role]);
   return server.createClient(stdout.trim().split('\n').at(-1));
 }
 
@@ -74,10 +68,32 @@ test('create-api-key prints a working key as its last line', async () => {
 
 test('revoke-api-key ends a key', async () => {
   const network = await createKeyByCli('network');
-  const { stdout } = await runScript(['src/cli.js', 'list-api-keys']);
+  const { stdout } = await runCli(server.env, ['list-api-keys']);
   const [, id] = stdout.match(/^(\S+)\tnetwork/m);
 
-  await runScript(['src/cli.js', 'revoke-api-key', '--id', id]);
+  await runCli(server.env, ['revoke-api-key', '--id', id]);
 
   expect((await network.put('/network/subscribers/09659000002', {})).status).toBe(401);
+});
+
+test('the worker serves queue metrics on METRICS_PORT', async () => {
+  const worker = await startServerProcess('src/worker.js', { ...server.env, METRICS_PORT: '0' });
+
+  const metrics = await createApiClient(worker.metricsUrl).get('/metrics');
+  await worker.stop();
+
+  expect(metrics.text).toContain('seinpan_jobs{state="abandoned"} 0');
+});
+
+test('the API serves request metrics on METRICS_PORT only', async () => {
+  const api = await startServerProcess('src/main.js', { ...server.env, METRICS_PORT: '0' });
+
+  const publicResponse = await createApiClient(api.url).get('/metrics');
+  const metrics = await createApiClient(api.metricsUrl).get('/metrics');
+  await api.stop();
+
+  expect(publicResponse.status).toBe(404);
+  expect(metrics.text).toContain(
+    'seinpan_http_request_duration_seconds_count{method="GET",route="other",status="404"} 1',
+  );
 });

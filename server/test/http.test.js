@@ -65,3 +65,27 @@ test('a session token is not an API key', async () => {
 
   expect(response.status).toBe(401);
 });
+
+test('the log line of a request has the id that its response has', async () => {
+  const response = await server.anonymous.get('/home');
+
+  expect(server.logLines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({
+      requestId: response.headers['x-request-id'],
+      route: '/home',
+      errorCode: 'UNAUTHENTICATED',
+    }),
+  );
+});
+
+test("a proxy's request id is kept", async () => {
+  const response = await server.anonymous.get('/health').set('X-Request-Id', 'proxy-12345678');
+
+  expect(response.headers['x-request-id']).toBe('proxy-12345678');
+});
+
+test('a malformed request id is replaced', async () => {
+  const response = await server.anonymous.get('/health').set('X-Request-Id', '"} injected');
+
+  expect(response.headers['x-request-id']).toMatch(/^[\da-f-]{36}$/);
+});

@@ -14,6 +14,8 @@ export function createApiClient(url, token) {
     put: (path, body) => startRequest('put', path).send(body),
     patch: (path, body) => startRequest('patch', path).send(body),
     delete: (path, body) => startRequest('delete', path).send(body),
+    importCsv: (kind, file, query = {}) =>
+      startRequest('post', `/admin/imports/${kind}`).query(query).type('text/csv').send(file),
     pay: (path, body, key = randomUUID()) =>
       startRequest('post', path).set('Idempotency-Key', key).send(body),
   };

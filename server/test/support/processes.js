@@ -4,7 +4,8 @@ import { createInterface } from 'node:readline';
 
 /**
  * Starts `src/main.js` or `src/worker.js` as a child process, with the real clock and gateways.
- * Resolves to `{url, logLines, stop(signal)}` once it runs; `stop` resolves to the exit code.
+ * Resolves to `{url, metricsUrl, logLines, exit, stop(signal)}` once it runs; `stop` resolves
+ * to the exit code.
  */
 export async function startServerProcess(entryPath, env) {
   const child = spawn(process.execPath, [entryPath], {
@@ -14,7 +15,7 @@ export async function startServerProcess(entryPath, env) {
   const exit = once(child, 'exit');
   const logLines = [];
 
-  const { url } = await new Promise((resolve, reject) => {
+  const { url, metricsUrl } = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       logLines.push(line);
       if (/"msg":"(API|Worker) started"/.test(line)) resolve(JSON.parse(line));
@@ -27,5 +28,5 @@ export async function startServerProcess(entryPath, env) {
     const [exitCode] = await exit;
     return exitCode;
   }
-  return { url, logLines, stop };
+  return { url, metricsUrl, logLines, exit, stop };
 }
