@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 
 /**
  * Starts `src/main.js` or `src/worker.js` as a child process, with the real clock and gateways.
- * Resolves to `{url, metricsUrl, logLines, exit, stop(signal)}` once it runs; `stop` resolves
+ * Resolves to `{url, metricsUrl, logLines, exit, isRunning(), stop(signal)}` once it runs; `stop` resolves
  * to the exit code.
  */
 export async function startServerProcess(entryPath, env) {
@@ -23,10 +23,12 @@ export async function startServerProcess(entryPath, env) {
     exit.then(([exitCode]) => reject(new Error(`${entryPath} exited with code ${exitCode}`)));
   });
 
+  const isRunning = () => child.exitCode === null && child.signalCode === null;
+
   async function stop(signal = 'SIGTERM') {
     child.kill(signal);
     const [exitCode] = await exit;
     return exitCode;
   }
-  return { url, metricsUrl, logLines, exit, stop };
+  return { url, metricsUrl, logLines, exit, isRunning, stop };
 }

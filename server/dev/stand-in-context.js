@@ -1,12 +1,12 @@
-import { createStandIns } from '../dev/stand-ins/gateways.js';
 import { systemClock } from '../src/shared/clock.js';
 import { parseServerConfig } from '../src/shared/config.js';
 import { createContext } from '../src/shared/context.js';
 import { createLogger } from '../src/shared/logger.js';
 import { loadModules } from '../src/shared/modules.js';
+import { createStandIns } from './stand-ins/gateways.js';
 
 /** Resolves to `{context, standIns}`: the production context with gateway stand-ins. */
-export async function createBenchmarkContext(env) {
+export async function createStandInContext(env, options) {
   const config = parseServerConfig(env);
   const standIns = createStandIns();
   const context = createContext({
@@ -15,6 +15,7 @@ export async function createBenchmarkContext(env) {
     clock: systemClock,
     gateways: standIns.gateways,
     modules: await loadModules(),
+    ...options,
   });
   return { context, standIns };
 }
