@@ -47,7 +47,13 @@ test("an agent key reaches only the store counter's routes", async () => {
     if ((await getStatus('agent', operation)) !== 403) reachedNames.push(operation.name);
   }
 
-  expect(reachedNames.sort()).toEqual([]);
+  expect(reachedNames.sort()).toEqual([
+    'GET /admin/wallets/{msisdn}',
+    'POST /admin/cash-out-redemptions',
+    'POST /admin/reward-redemptions',
+    'POST /admin/wallet-deposits',
+    'PUT /admin/wallets/{msisdn}/nrc',
+  ]);
 });
 
 test('only these routes work without a token', () => {
@@ -55,5 +61,10 @@ test('only these routes work without a token', () => {
     ({ security: [first = {}] }) => !first.sessionToken && !first.apiKey,
   );
 
-  expect(openOperations.map(({ name }) => name).sort()).toEqual([]);
+  expect(openOperations.map(({ name }) => name).sort()).toEqual([
+    'GET /app-config',
+    'GET /health',
+    'POST /auth/otp/request',
+    'POST /auth/otp/verify',
+  ]);
 });

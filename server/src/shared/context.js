@@ -1,4 +1,4 @@
-import { getDatabase } from './db/database.js';
+import { createDatabase } from './db/database.js';
 import { createPool } from './db/pool.js';
 import { createMetrics } from './metrics.js';
 
@@ -9,7 +9,7 @@ import { createMetrics } from './metrics.js';
 export function createContext({ config, logger, clock, gateways, modules, runsJobs = false }) {
   const timeoutMs = runsJobs ? config.JOB_STATEMENT_TIMEOUT_MS : config.API_STATEMENT_TIMEOUT_MS;
   const pool = createPool(config, logger, timeoutMs);
-  const db = getDatabase(pool);
+  const db = createDatabase(pool);
   const metrics = createMetrics(pool);
   return { config, logger, clock, gateways, modules, metrics, db, isInTransaction: false };
 }

@@ -20,6 +20,9 @@ const SAMPLE_BY_FIELD_NAME = [
   [/At$/, START_TIME],
 ];
 
+/** For the operations whose field differs from its namesakes. */
+const FIELD_OVERRIDES = { 'POST /admin/cash-out-redemptions': { code: { enum: ['12345678'] } } };
+
 /** Optional in the schema, but one of a group is required. */
 const INCLUDED_OPTIONAL_FIELDS = ['packId'];
 
@@ -62,5 +65,9 @@ export function listRequestSchemas(operation) {
   const query = buildParameterSchema(operation, 'query');
   const bodySchema = operation.requestBody?.content['application/json']?.schema;
   if (!bodySchema) return [{ params, query }];
-  return listAlternatives(bodySchema).map((body) => ({ params, query, body }));
+  return listAlternatives(bodySchema).map((body) => ({
+    params,
+    query,
+    body: { ...body, properties: { ...body.properties, ...FIELD_OVERRIDES[operation.name] } },
+  }));
 }

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { APPLICATION_NAME } from './cluster.js';
 
-const FAULT_INTERVAL_MS = 1500;
+const FAULT_INTERVAL_MS = 1000;
 
 /** Drops connections to this run's database only, and not those of the harness itself. */
 const DROP_CONNECTIONS = `

@@ -4,10 +4,9 @@ import { buildPage, PAGE_SIZE } from '../../shared/http/paging.js';
 import { isSecretField } from '../../shared/secrets.js';
 import * as repository from './audit.repository.js';
 
-/** Returns `value` as jsonb can hold it, with secrets masked and a file reduced to its digest. */
+/** Returns `value` with secrets masked and a file reduced to its digest. */
 function redactInput(value, field = '') {
   if (isSecretField(field)) return '[redacted]';
-  if (typeof value === 'string') return value.toWellFormed().replaceAll('\0', '');
   if (Buffer.isBuffer(value)) return { byteCount: value.length, sha256: hash('sha256', value) };
   if (Array.isArray(value)) return value.map((item) => redactInput(item));
   if (value === null || typeof value !== 'object' || value instanceof Date) return value;

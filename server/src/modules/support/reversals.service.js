@@ -2,9 +2,12 @@ import { emitEvent } from '../../shared/modules.js';
 import { creditMainBalance } from '../balances/main-balance.service.js';
 import { listTransactionEntries, postTransfer } from '../ledger/ledger.service.js';
 import { buildInternalPayment, executePayment } from '../payments/payments.service.js';
+import { queueSubscriberSms } from '../sms/sms.service.js';
+import { findActiveSubscription, getSubscription } from '../subscriptions/subscriptions.service.js';
 import { transactionErrors } from '../transactions/transactions.errors.js';
 import { findTransaction } from '../transactions/transactions.service.js';
 import { supportErrors } from './support.errors.js';
+import { buildReversalSms } from './support.texts.js';
 
 const REVERSIBLE_KINDS = ['topup', 'pack', 'usage', 'wallet', 'broadband'];
 
@@ -50,6 +53,16 @@ async function postOppositeTransfer(context, subscriptionId, transfer) {
   return { mainChangeMMK: -amountMMK, mainBalanceMMK: fromBalanceMMK };
 }
 
+/** Tells the payer, and the receiving number's holder unless the number has changed hands since. */
+async function notifyParties(context, transaction) {
+  const payer = await getSubscription(context, transaction.creatorId);
+  const holder = await findActiveSubscription(context, transaction.msisdn);
+  const recipient = holder?.activatedAt <= transaction.createdAt ? holder : undefined;
+  for (const id of new Set([payer?.id, recipient?.id].filter(Boolean))) {
+    await queueSubscriberSms(context, id, buildReversalSms(transaction));
+  }
+}
+
 /**
  * Moves a payment's money back with new ledger entries, and resolves to the reversal. A
  * `transaction.reversed` listener takes back what the payment granted, or throws to refuse.
@@ -70,6 +83,7 @@ export async function reverseTransaction(context, id) {
       };
       const mainFields = await postOppositeTransfer(context, subscriptionId, transfer);
       await emitEvent(context, 'transaction.reversed', { transaction });
+      await notifyParties(context, transaction);
       return {
         kind: 'reversal',
         amountMMK: transfer.amountMMK,

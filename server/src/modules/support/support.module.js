@@ -1,0 +1,3 @@
+import { supportRoutes } from './support.routes.js';
+
+export default { routes: supportRoutes };
