@@ -6,7 +6,7 @@ import { getActiveSubscription, getSubscription } from '../subscriptions/subscri
 import { listRecentTransactions } from '../transactions/history.service.js';
 import { findTransaction, findTransactionsByRef } from '../transactions/transactions.service.js';
 import { findUser } from '../users/users.service.js';
-import { findWallet, presentWallet } from '../wallet/wallet.service.js';
+import { findWallet, getWalletSummary } from '../wallet/wallet.service.js';
 import { buildReversalPayment } from './reversals.service.js';
 import { toStaffReceipt } from './support.dto.js';
 
@@ -24,7 +24,7 @@ async function describeWallet(context, subscriptionId) {
   const ids = new Set(entries.map(({ transactionId }) => transactionId));
   const transactions = await Promise.all([...ids].map((id) => findTransaction(context, id)));
   return {
-    wallet: await presentWallet(context, wallet),
+    wallet: await getWalletSummary(context, subscriptionId),
     walletTransactions: transactions.map(toStaffReceipt),
   };
 }
