@@ -24,7 +24,7 @@ const SAMPLE_BY_FIELD_NAME = [
 const FIELD_OVERRIDES = { 'POST /admin/cash-out-redemptions': { code: { enum: ['12345678'] } } };
 
 /** Optional in the schema, but one of a group is required. */
-const INCLUDED_OPTIONAL_FIELDS = ['packId'];
+const INCLUDED_OPTIONAL_FIELDS = ['packId', 'text'];
 
 function resolveSchema(schema) {
   return schema.$ref ? openApiDocument.components.schemas[schema.$ref.split('/').at(-1)] : schema;

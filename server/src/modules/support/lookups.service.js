@@ -14,7 +14,7 @@ const RECENT_TRANSACTION_COUNT = 20;
 
 async function describeWallet(context, subscriptionId) {
   const wallet = await findWallet(context, subscriptionId);
-  if (!wallet) return { wallet: null, walletTransactions: [] };
+  if (!wallet) return { walletTransactions: [] };
 
   const entries = await listAccountEntries(context, {
     accountId: wallet.id,
@@ -55,7 +55,7 @@ async function buildTransactionRecord(context, transaction) {
       amountMMK,
       createdAt,
     })),
-    reversal: reversal ? toStaffReceipt(reversal) : null,
+    reversal: reversal && toStaffReceipt(reversal),
   };
 }
 

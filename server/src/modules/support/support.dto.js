@@ -25,7 +25,7 @@ export const transactionRecordDto = z
     transaction: transactionDto,
     payerMsisdn: z.string().nullable(),
     entries: z.array(z.object({ account: z.string(), amountMMK: z.int(), createdAt: timeField() })),
-    reversal: transactionDto.nullable(),
+    reversal: transactionDto.optional(),
   })
   .meta({ id: 'TransactionRecord' });
 
@@ -36,7 +36,7 @@ export const subscriberRecordDto = z
     balance: balanceDto,
     loanOwedMMK: z.int(),
     transactions: z.array(transactionDto),
-    wallet: walletDto.nullable(),
+    wallet: walletDto.optional(),
     walletTransactions: z.array(transactionDto),
   })
   .meta({ id: 'SubscriberRecord' });
