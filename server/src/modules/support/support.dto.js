@@ -41,6 +41,9 @@ export const subscriberRecordDto = z
   })
   .meta({ id: 'SubscriberRecord' });
 
-/** Omits the fields that are private to the payer or the holder, such as a transfer's note. */
-export const toStaffReceipt = (transaction) =>
-  toReceipt(transaction, { isPayer: false, isHolder: false, isManager: true });
+/** Omits the fields that are private to the payer or the holder, and a transfer's note. */
+export function toStaffReceipt(transaction) {
+  const viewer = { isPayer: false, isHolder: false, isManager: true };
+  const { note, ...receipt } = toReceipt(transaction, viewer);
+  return receipt;
+}
