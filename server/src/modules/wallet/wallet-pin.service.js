@@ -8,9 +8,9 @@ import * as repository from './wallet.repository.js';
 export const MAX_WRONG_PINS = 3;
 
 const LOCK_MS = DAY_MS;
-const MAX_CONCURRENT_HASHES = 2;
+const MAX_CONCURRENT_HASHES = 1;
 
-/** A comparison holds a database connection, so the excess waits here and leaves the pool free. */
+/** A comparison occupies a core and a database connection, so the excess waits here, holding neither. */
 const limitHashing = pLimit(MAX_CONCURRENT_HASHES);
 
 /** The library's defaults are argon2id with OWASP's parameters. */
