@@ -11,6 +11,13 @@ function applyNewPrice(draft, priceMMK) {
   return { ...draft, request: { ...draft.request, body, amountMMK: priceMMK } };
 }
 
+/** An answered payment replaces its form, so that going back cannot lead to paying again. */
+function openReceipt(navigation, transactionId, transaction) {
+  const replacesForm = Boolean(transaction) && navigation.getState().type === 'stack';
+  if (replacesForm) navigation.replace('Receipt', { transactionId });
+  else navigation.navigate('Receipt', { transactionId });
+}
+
 /**
  * Drives every payment: `start(request)` opens the `<PaymentSheet payment={...} />` that the screen
  * renders, and a sent payment leads to its Receipt. `onSent(transactionId, transaction)` replaces
@@ -25,7 +32,7 @@ export function usePayment({ onSent } = {}) {
     onSuccess(transaction) {
       setDraft(null);
       if (onSent) onSent(draft.id, transaction);
-      else navigation.navigate('Receipt', { transactionId: draft.id });
+      else openReceipt(navigation, draft.id, transaction);
     },
     onError(error) {
       playErrorHaptic();
