@@ -52,7 +52,7 @@ test('a first load that fails offers a retry', async () => {
 });
 
 test('offline, the cached balance is labelled with the time of its request', async () => {
-  jest.setSystemTime(Date.parse('2027-01-11T01:45:00Z'));
+  jest.setSystemTime(Date.parse('2027-01-12T01:45:00Z'));
 
   await restartOffline();
 

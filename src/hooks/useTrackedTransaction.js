@@ -30,7 +30,7 @@ export function useTrackedTransaction(id) {
   const query = useQuery({
     queryKey: getTransactionKey(id),
     queryFn: () => findTransaction(id),
-    staleTime: ({ state }) => (isFinal(state.data) ? MINUTE_MS : 0),
+    staleTime: ({ state }) => (isFinal(state.data) ? 'static' : 0),
     refetchInterval: ({ state }) => isPolling && !isFinal(state.data) && POLL_INTERVAL_MS,
   });
 

@@ -4,4 +4,6 @@ export * from '../../server/src/contract/digits';
 export * from '../../server/src/contract/format';
 export * from '../../server/src/contract/links';
 export * from '../../server/src/contract/myanmar-time';
+export * from '../../server/src/contract/number-pattern';
+export * from '../../server/src/contract/opening-hours';
 export * from '../../server/src/contract/search-text';

@@ -19,6 +19,13 @@ import { removePayment, savePayment, usePaymentsStore } from './stores/paymentsS
 
 export const getTransactionKey = (id) => ['transaction', { id }];
 
+/** Stores a known receipt. A poll in flight is dropped, since its answer is older. */
+export function cacheTransaction(transaction) {
+  const queryKey = getTransactionKey(transaction.id);
+  queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, transaction);
+}
+
 /** Names the body field that the user supplies at each attempt, if any. */
 export function getSecretField({ body, requiresWalletPin }) {
   if (requiresWalletPin || body.paymentSource === 'wallet') return 'walletPin';
@@ -38,7 +45,7 @@ export async function sendPayment(id, request, secrets) {
   await savePayment({ id, request, sentAt: Date.now() });
   try {
     const transaction = await postPayment(id, request.path, { ...request.body, ...secrets });
-    queryClient.setQueryData(getTransactionKey(id), transaction);
+    cacheTransaction(transaction);
     refreshQueries();
     return transaction;
   } catch (error) {
@@ -53,6 +60,6 @@ export async function sendPayment(id, request, secrets) {
 export async function cancelPayment(id) {
   const { isCancelled, transaction } = await cancelTransaction(id);
   if (isCancelled) await removePayment(id);
-  else queryClient.setQueryData(getTransactionKey(id), transaction);
+  else cacheTransaction(transaction);
   return isCancelled;
 }

@@ -11,6 +11,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// Silences React Native's deprecation notices, which @react-navigation/stack triggers on import.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock('expo-video', () => require('./expoVideoMock'));

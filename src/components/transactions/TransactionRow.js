@@ -1,7 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { getTransactionKey } from '../../lib/payments';
-import { queryClient } from '../../lib/queryCache';
+import { cacheTransaction } from '../../lib/payments';
 import { Column, ListRow, Text } from '../ui';
 import { describeTransaction } from './describeTransaction';
 
@@ -20,7 +19,7 @@ export function TransactionRow({ transaction, changeMMK, caption, timeLabel }) {
 
   function openReceipt() {
     // The row's own data opens the receipt at once, offline too.
-    queryClient.setQueryData(getTransactionKey(transaction.id), transaction, { updatedAt: 1 });
+    cacheTransaction(transaction);
     openScreen('Receipt', { transactionId: transaction.id });
   }
 
