@@ -7,3 +7,4 @@ export * from '../../server/src/contract/myanmar-time';
 export * from '../../server/src/contract/number-pattern';
 export * from '../../server/src/contract/opening-hours';
 export * from '../../server/src/contract/search-text';
+export * from '../../server/src/contract/wallet-pin';

@@ -6,6 +6,7 @@ import { Amount, Button, Card, Column, DetailRows, ErrorNotice, Notice, Sheet, T
 import { WalletPinEntry } from './WalletPinEntry';
 
 const TOPUP_ERROR_CODES = ['INSUFFICIENT_FUNDS', 'BALANCE_EXPIRED'];
+const PIN_ERROR_CODES = ['WALLET_PIN_INCORRECT', 'WALLET_LOCKED'];
 
 function Summary({ request: { title, amountMMK } }) {
   return (
@@ -89,10 +90,10 @@ function OpenPaymentSheet({ payment: { draft, attempt, close } }) {
   const needsPin = getSecretField(draft.request) === 'walletPin';
 
   function submitPin(walletPin) {
-    // Only a wrong PIN is asked for again; any other refusal returns to the confirmation.
+    // A refusal that is not about the PIN returns to the confirmation.
     attempt.mutate(
       { walletPin },
-      { onError: (error) => setIsEnteringPin(error.code === 'WALLET_PIN_INCORRECT') },
+      { onError: (error) => setIsEnteringPin(PIN_ERROR_CODES.includes(error.code)) },
     );
   }
 

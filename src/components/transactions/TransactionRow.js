@@ -8,14 +8,15 @@ const TONE_BY_STATUS = { pending: 'warning', failed: 'danger' };
 
 /**
  * A history row that opens its receipt. `changeMMK` is the signed effect on the listed balance;
- * `caption` replaces the currency below it, and `timeLabel` the time of day.
+ * `caption` replaces the currency below it, and `timeLabel` the time of day. `title` is for a row that
+ * is not the payment itself, such as its refund, and so shows no status.
  */
-export function TransactionRow({ transaction, changeMMK, caption, timeLabel }) {
+export function TransactionRow({ transaction, changeMMK, caption, timeLabel, title }) {
   const format = useFormat();
   const { t, formatNumber, formatSignedNumber, formatTime } = format;
   const { openScreen } = useOpenScreen();
-  const { icon, tone, title, subtitle } = describeTransaction(transaction, format);
-  const statusTone = TONE_BY_STATUS[transaction.status];
+  const { icon, tone, title: kindTitle, subtitle } = describeTransaction(transaction, format);
+  const statusTone = title ? undefined : TONE_BY_STATUS[transaction.status];
 
   function openReceipt() {
     // The row's own data opens the receipt at once, offline too.
@@ -42,7 +43,7 @@ export function TransactionRow({ transaction, changeMMK, caption, timeLabel }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={title}
+      title={title ?? kindTitle}
       subtitle={details}
       trailing={amounts}
       onPress={openReceipt}

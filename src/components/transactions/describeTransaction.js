@@ -23,9 +23,12 @@ const DESCRIBE_BY_KIND = {
 };
 
 /**
- * Says how a transaction reads in a list (`icon`, `tone`, `title`, `subtitle`) and on its receipt
- * (`successTitle`, `rows`, `recipientRow`, and `nextSteps`, each `{icon, title, subtitle, screen,
- * params}`). The defaults also cover a kind that is newer than this app.
+ * Says how a transaction reads. The defaults also cover a kind that is newer than this app.
+ * - In a list: `icon`, `tone`, `title`, `subtitle`.
+ * - On its receipt: `successTitle`, `statusTexts` (`{pending, failed}`, each `{title, message}`),
+ *   `recipientRow`, `hasSourceRow`, and `rows` (`isPrivate` keeps one out of a shared picture).
+ * - After it: `nextSteps` (each `{icon, title, subtitle, screen, params}`) and `repeat`
+ *   (`{label, screen, params}` or `{label, request}`).
  */
 export function describeTransaction(transaction, format) {
   const { t, formatMsisdn } = format;
@@ -38,6 +41,7 @@ export function describeTransaction(transaction, format) {
       label: t('payment.to'),
       value: formatMsisdn(transaction.msisdn),
     },
+    hasSourceRow: true,
     rows: [],
     nextSteps: [],
     ...DESCRIBE_BY_KIND[transaction.kind]?.(transaction, format),

@@ -14,11 +14,12 @@ export function ReceiptDetails({ transaction, hidesBalance }) {
   const format = useFormat();
   const { t, formatMoney, formatDateTime } = format;
   const copyText = useCopyText();
-  const { recipientRow, rows } = describeTransaction(transaction, format);
-  const { paymentSource, mainBalanceMMK, createdAt, ref } = transaction;
+  const { recipientRow, hasSourceRow, rows } = describeTransaction(transaction, format);
+  const { status, paymentSource, mainBalanceMMK, walletBalanceMMK, createdAt, ref } = transaction;
   const paymentRows = [
     recipientRow,
-    paymentSource && { label: t('payment.paidWith'), value: getSourceText(transaction, t) },
+    hasSourceRow &&
+      paymentSource && { label: t('payment.paidWith'), value: getSourceText(transaction, t) },
     ...rows,
     mainBalanceMMK !== undefined && {
       label: t('payment.newBalance'),
@@ -26,6 +27,12 @@ export function ReceiptDetails({ transaction, hidesBalance }) {
       tone: 'success',
       isPrivate: true,
     },
+    status === 'success' &&
+      walletBalanceMMK !== undefined && {
+        label: t('payment.walletBalance'),
+        value: formatMoney(walletBalanceMMK),
+        isPrivate: true,
+      },
   ].filter((row) => row && !(hidesBalance && row.isPrivate));
   const copyButton = (
     <IconButton
