@@ -19,7 +19,7 @@ function Summary({ request: { title, amountMMK } }) {
   );
 }
 
-function Confirmation({ request, attempt, onConfirm, onClose }) {
+function Confirmation({ request, attempt, onConfirm, onClose, children }) {
   const { t, formatMoney } = useFormat();
   const { openScreen } = useOpenScreen();
   const {
@@ -51,6 +51,11 @@ function Confirmation({ request, attempt, onConfirm, onClose }) {
       <Card>
         <DetailRows rows={[...rows, balanceRow]} />
       </Card>
+      {children && (
+        <Column gap="md" style={{ pointerEvents: attempt.isPending ? 'none' : 'auto' }}>
+          {children}
+        </Column>
+      )}
       {Boolean(warning) && <Notice tone="warning" message={warning} />}
       {isShort && !error && (
         <Notice
@@ -84,7 +89,7 @@ function PaymentError({ error }) {
   return <ErrorNotice error={error} />;
 }
 
-function OpenPaymentSheet({ payment: { draft, attempt, close } }) {
+function OpenPaymentSheet({ payment: { draft, attempt, close }, children }) {
   const { t } = useFormat();
   const [isEnteringPin, setIsEnteringPin] = useState(false);
   const needsPin = getSecretField(draft.request) === 'walletPin';
@@ -113,18 +118,23 @@ function OpenPaymentSheet({ payment: { draft, attempt, close } }) {
       {isEnteringPin ? (
         <WalletPinEntry attempt={attempt} onComplete={submitPin} onClose={close} />
       ) : (
-        <Confirmation
-          request={draft.request}
-          attempt={attempt}
-          onConfirm={confirm}
-          onClose={close}
-        />
+        <Confirmation request={draft.request} attempt={attempt} onConfirm={confirm} onClose={close}>
+          {children}
+        </Confirmation>
       )}
     </Sheet>
   );
 }
 
-/** The confirmation, and the PIN if the wallet pays, of the payment that usePayment started. */
-export function PaymentSheet({ payment }) {
-  return payment.draft && <OpenPaymentSheet key={payment.draft.id} payment={payment} />;
+/**
+ * The confirmation, and the PIN if the wallet pays, of the payment that usePayment started.
+ * `children` are options of the purchase, shown below its details.
+ */
+export function PaymentSheet({ payment, children }) {
+  if (!payment.draft) return null;
+  return (
+    <OpenPaymentSheet key={payment.draft.id} payment={payment}>
+      {children}
+    </OpenPaymentSheet>
+  );
 }

@@ -45,7 +45,7 @@ export function TransactionRow({ transaction, changeMMK, caption, timeLabel, tit
       tone={tone}
       title={title ?? kindTitle}
       subtitle={details}
-      trailing={amounts}
+      trailing={transaction.amountMMK > 0 ? amounts : undefined}
       onPress={openReceipt}
     />
   );
