@@ -1,9 +1,11 @@
 import { execFile } from 'node:child_process';
 import { createServer } from 'node:http';
 import { promisify } from 'node:util';
+import { createDatabaseIfAbsent, dropDatabase } from '../dev/databases.js';
 import { startHttpServer } from '../src/shared/http/listen.js';
 import { createApiClient } from './support/api-client.js';
 import { runCli } from './support/cli.js';
+import { generateDatabaseUrl } from './support/databases.js';
 import { startServerProcess } from './support/processes.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -22,6 +24,22 @@ test('the API refuses to start with a short SECRET_KEY', async () => {
 
   expect(failure).toMatchObject({ code: 1, stderr: expect.stringContaining('SECRET_KEY') });
 });
+
+test.each(['src/main.js', 'src/worker.js'])(
+  '%s refuses a database without migrations',
+  async (entryPath) => {
+    const DATABASE_URL = generateDatabaseUrl();
+    await createDatabaseIfAbsent(DATABASE_URL);
+
+    const failure = await runScript([entryPath], { DATABASE_URL }).catch((error) => error);
+    await dropDatabase(DATABASE_URL);
+
+    expect(failure).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('npm run db:migrate'),
+    });
+  },
+);
 
 test.each(['src/main.js', 'src/worker.js'])(
   '%s exits with code 0 on SIGTERM',
