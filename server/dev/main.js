@@ -15,6 +15,7 @@ import { registerShutdown, runEntryPoint } from '../src/shared/process.js';
 import { TEST_LOGINS } from './data/test-logins.js';
 import { createDatabaseIfAbsent, dropDatabase, replaceDatabaseName } from './databases.js';
 import { readDevEnv } from './env.js';
+import { TEST_WALLET_PIN } from './factories/wallets.js';
 import { seedOnce } from './seed.js';
 import { createSimulator } from './simulator/simulator.js';
 import { createStandIns } from './stand-ins/gateways.js';
@@ -40,6 +41,7 @@ function printSummary(api, simulator) {
   for (const { msisdn, note } of Object.values(TEST_LOGINS)) {
     console.log(`  ${formatMsisdn(msisdn)}  ${note}`);
   }
+  console.log(`Wallet PIN of the seeded wallets: ${TEST_WALLET_PIN}`);
 }
 
 await runEntryPoint(async () => {

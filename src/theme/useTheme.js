@@ -1,7 +1,12 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { usePreferencesStore } from '../lib/stores/preferencesStore';
 import { palettes } from './tokens';
+
+// One system listener serves every component that reads the theme.
+const useSystemAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemAppearance.setState({ colorScheme }));
 
 const ForcedSchemeContext = createContext(null);
 
@@ -11,7 +16,9 @@ export const ForcedScheme = ForcedSchemeContext.Provider;
 export function useTheme() {
   const forcedScheme = useContext(ForcedSchemeContext);
   const preference = usePreferencesStore((state) => state.theme);
-  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const systemScheme = useSystemAppearance(({ colorScheme }) =>
+    colorScheme === 'light' ? 'light' : 'dark',
+  );
   const scheme = forcedScheme ?? (preference === 'system' ? systemScheme : preference);
   return { scheme, colors: palettes[scheme] };
 }

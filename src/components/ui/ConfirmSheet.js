@@ -5,7 +5,15 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 /** Asks before a destructive action. `mutation` supplies the action's progress and error. */
-export function ConfirmSheet({ title, message, confirmLabel, mutation, onConfirm, onClose }) {
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  mutation,
+  onConfirm,
+  onClose,
+}) {
   const { t } = useTranslation();
   const isPending = mutation?.isPending;
   return (
@@ -15,7 +23,7 @@ export function ConfirmSheet({ title, message, confirmLabel, mutation, onConfirm
       <Button variant="danger" label={confirmLabel} isLoading={isPending} onPress={onConfirm} />
       <Button
         variant="outline"
-        label={t('common.cancel')}
+        label={cancelLabel ?? t('common.cancel')}
         isDisabled={isPending}
         onPress={onClose}
       />

@@ -1,6 +1,6 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { StyleSheet, View } from 'react-native';
-import { brand, getTextStyle, radius, useTheme } from '../../theme';
+import { MIN_TARGET_SIZE, brand, getTextStyle, radius, useTheme } from '../../theme';
 
 /** Switches between two to four `{value, label}` views. Use ChipGroup for more or longer labels. */
 export function SegmentedTabs({ options, value, onChange }) {
@@ -22,6 +22,7 @@ export function SegmentedTabs({ options, value, onChange }) {
         fontStyle={{ ...fontStyle, color: colors.secondary }}
         activeFontStyle={{ ...fontStyle, color: brand.ink }}
         style={styles.control}
+        tabStyle={styles.control}
       />
     </View>
   );
@@ -29,5 +30,5 @@ export function SegmentedTabs({ options, value, onChange }) {
 
 const styles = StyleSheet.create({
   frame: { padding: 2, borderWidth: 1, borderRadius: radius.control },
-  control: { height: 44 },
+  control: { height: MIN_TARGET_SIZE },
 });
