@@ -47,7 +47,8 @@ test('Acceptance check 11: Offline home', async ({ page, context }) => {
   }
 });
 
-test('a warm start of Home makes one request for account data', async ({ page }) => {
+test('a warm start of Home makes one request', async ({ page }) => {
+  await page.waitForFunction(() => localStorage['seinpan.queries']?.includes('shortCodes'));
   const paths = [];
   page.on(
     'request',
@@ -56,7 +57,7 @@ test('a warm start of Home makes one request for account data', async ({ page })
 
   await page.reload({ waitUntil: 'networkidle' });
 
-  expect(paths.filter((path) => path !== '/app-config')).toEqual(['/home']);
+  expect(paths).toEqual(['/home']);
 });
 
 test('a lost response is pending and then shows its receipt', async ({ page }) => {

@@ -13,6 +13,15 @@ const WRITE_THROTTLE_MS = 250;
 /** Spread into a query's options to keep its data on disk for offline use. */
 export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity };
 
+/** Options for data that no payment changes, such as a catalog. It is refetched every 10 minutes. */
+export const PERSISTED_CATALOG = {
+  ...PERSISTED,
+  meta: { ...PERSISTED.meta, isCatalog: true },
+  staleTime: 600_000,
+};
+
+const isAccountQuery = ({ meta }) => !meta?.isCatalog;
+
 // In the default network mode, React Query holds a mutation while offline and sends it later.
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -47,7 +56,7 @@ export async function openQueryCache(userId) {
   };
   // An unreadable cache is discarded by the library and refills from the API.
   await persistQueryClientRestore(persistOptions).catch(() => {});
-  await queryClient.invalidateQueries({ refetchType: 'none' });
+  await queryClient.invalidateQueries({ predicate: isAccountQuery, refetchType: 'none' });
   stopPersisting = persistQueryClientSubscribe(persistOptions);
 }
 
@@ -66,12 +75,5 @@ export async function purgeNumberQueries(msisdn) {
 
 /** Refetches what is on screen and marks the rest stale. Slow-changing queries opt out. */
 export function refreshQueries() {
-  return queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isCatalog });
+  return queryClient.invalidateQueries({ predicate: isAccountQuery });
 }
-
-/** Options for data that no payment changes, such as a catalog. It is refetched every 10 minutes. */
-export const PERSISTED_CATALOG = {
-  ...PERSISTED,
-  meta: { ...PERSISTED.meta, isCatalog: true },
-  staleTime: 600_000,
-};
