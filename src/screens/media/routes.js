@@ -1,1 +1,5 @@
-export const mediaRoutes = {};
+export const mediaRoutes = {
+  Music: () => require('./music/MusicScreen').MusicScreen,
+  NowPlaying: () => require('./music/NowPlayingScreen').NowPlayingScreen,
+  Videos: () => require('./videos/VideosScreen').VideosScreen,
+};

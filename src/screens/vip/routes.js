@@ -1,1 +1,4 @@
-export const vipRoutes = {};
+export const vipRoutes = {
+  Invite: () => require('./InviteScreen').InviteScreen,
+  RewardClaims: () => require('./RewardClaimsScreen').RewardClaimsScreen,
+};
