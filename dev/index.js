@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 import { StyleSheet, View } from 'react-native';
 import zxingWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 import { App } from '../src/App';
+import { MusicOutput } from './preview/MusicOutput';
 import { SmsBanner } from './preview/SmsBanner';
 import { browserModules } from './preview/browserModules';
 
@@ -19,6 +20,7 @@ function Preview() {
     <View style={styles.page}>
       <View style={styles.phone}>
         <App apiOptions={apiOptions} nativeModules={browserModules} />
+        <MusicOutput />
         {!navigator.webdriver && <SmsBanner simulatorUrl={getOrigin(-1)} />}
       </View>
     </View>

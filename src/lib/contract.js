@@ -3,6 +3,7 @@ export * from '../../server/src/contract/custom-pack-price';
 export * from '../../server/src/contract/digits';
 export * from '../../server/src/contract/format';
 export * from '../../server/src/contract/links';
+export * from '../../server/src/contract/media-categories';
 export * from '../../server/src/contract/myanmar-time';
 export * from '../../server/src/contract/number-pattern';
 export * from '../../server/src/contract/opening-hours';
