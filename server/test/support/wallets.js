@@ -28,7 +28,7 @@ export async function createWalletUser(server, { balanceMMK = 50_000, name, ...o
 }
 
 /** Requests the code for the operation at `path`, and resolves to the code that the holder received. */
-export async function requestCode(server, user, path) {
-  await user.post(`${path}/code`).expect(200);
+export async function requestCode(server, user, path, body) {
+  await user.post(`${path}/code`, body).expect(200);
   return server.outbox.getLastCode(user.msisdn);
 }

@@ -166,7 +166,7 @@ describe('a frozen wallet', () => {
   beforeEach(async () => {
     user = await createWalletUser(server);
     await user.post('/wallet/freeze');
-    code = await requestCode(server, user, '/wallet/unfreeze');
+    code = await requestCode(server, user, '/wallet/unfreeze', { walletPin: TEST_WALLET_PIN });
   });
 
   test('refuses a debit with the correct PIN', async () => {
@@ -177,6 +177,12 @@ describe('a frozen wallet', () => {
     await user.post('/wallet/unfreeze', { code, walletPin: TEST_WALLET_PIN });
 
     expect((await user.topUp(1000)).body.status).toBe('success');
+  });
+
+  test('gets no code for a wrong PIN', async () => {
+    const response = await user.post('/wallet/unfreeze/code', { walletPin: WRONG_WALLET_PIN });
+
+    expect(response.body.code).toBe('WALLET_PIN_INCORRECT');
   });
 
   test('stays frozen after a wrong PIN', async () => {

@@ -5,8 +5,7 @@ import { maskName } from './mask-name.js';
 import { transferErrors } from './transfers.errors.js';
 import * as repository from './transfers.repository.js';
 
-export const DUPLICATE_WINDOW_MINUTES = 5;
-
+const DUPLICATE_WINDOW_MS = 5 * MINUTE_MS;
 const MAX_LOOKUPS_PER_DAY = 20;
 const SCANNED_TRANSFER_COUNT = 50;
 const MAX_RECENT_RECIPIENTS = 8;
@@ -53,8 +52,7 @@ export async function previewTransfer(context, actor, { toMsisdn, amountMMK }) {
   }
   const isDuplicate = earlierTransfers.some(
     (transfer) =>
-      transfer.amountMMK === amountMMK &&
-      now - transfer.createdAt < DUPLICATE_WINDOW_MINUTES * MINUTE_MS,
+      transfer.amountMMK === amountMMK && now - transfer.createdAt < DUPLICATE_WINDOW_MS,
   );
   return { ...presentRecipient(await getWalletByMsisdn(context, toMsisdn)), isDuplicate };
 }

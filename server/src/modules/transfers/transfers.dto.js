@@ -33,5 +33,4 @@ export const transferDto = transactionDto.extend({
 
 export const transferConfigDto = z.object({
   maxNoteLength: z.int(),
-  duplicateWindowMinutes: z.int(),
 });

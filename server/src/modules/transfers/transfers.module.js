@@ -1,10 +1,9 @@
-import { DUPLICATE_WINDOW_MINUTES, eraseRecipients } from './recipients.service.js';
+import { eraseRecipients } from './recipients.service.js';
 import { MAX_NOTE_LENGTH, transferConfigDto } from './transfers.dto.js';
 import { transferRoutes } from './transfers.routes.js';
 
 const transferConfig = {
   maxNoteLength: MAX_NOTE_LENGTH,
-  duplicateWindowMinutes: DUPLICATE_WINDOW_MINUTES,
 };
 
 export default {

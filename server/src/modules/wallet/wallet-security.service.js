@@ -22,8 +22,7 @@ function buildOtpTarget(actor, { purpose }) {
   return { purpose, recipient: actor.msisdn, requesterId: actor.subscriptionId };
 }
 
-async function sendWalletOtp(context, actor, otp, language) {
-  await getWallet(context, actor.subscriptionId);
+function sendWalletOtp(context, actor, otp, language) {
   return sendOtpBySms(context, buildOtpTarget(actor, otp), otp.sms[language]);
 }
 
@@ -45,7 +44,8 @@ export async function changeWalletPin(context, actor, { walletPin, newWalletPin 
   await updateWalletAndNotify(context, wallet, { pinHash }, pinChangedSms);
 }
 
-export function sendPinResetCode(context, actor, language) {
+export async function sendPinResetCode(context, actor, language) {
+  await getWallet(context, actor.subscriptionId);
   return sendWalletOtp(context, actor, PIN_RESET_OTP, language);
 }
 
@@ -63,7 +63,9 @@ export function freezeWallet(context, { subscriptionId }) {
   return repository.updateOpenWallet(context.db, subscriptionId, { frozenAt: context.clock.now() });
 }
 
-export function sendUnfreezeCode(context, actor, language) {
+/** Takes the PIN too, so that a wrong one is reported before an SMS is sent. */
+export async function sendUnfreezeCode(context, actor, { walletPin, language }) {
+  await verifyWalletPin(context, await getWallet(context, actor.subscriptionId), walletPin);
   return sendWalletOtp(context, actor, UNFREEZE_OTP, language);
 }
 

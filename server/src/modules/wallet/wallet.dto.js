@@ -36,7 +36,9 @@ export const pinResetBody = z.strictObject({
   newWalletPin: newWalletPinField(),
 });
 
-export const unfreezeBody = z.strictObject({ code: otpCodeField(), walletPin: walletPinField() });
+export const unfreezeCodeBody = z.strictObject({ walletPin: walletPinField() });
+
+export const unfreezeBody = unfreezeCodeBody.extend({ code: otpCodeField() });
 
 export const nrcCorrectionBody = z.strictObject({ nrcDigits: nrcDigitsField() });
 

@@ -16,6 +16,7 @@ import {
   pinChangeBody,
   pinResetBody,
   unfreezeBody,
+  unfreezeCodeBody,
   walletDto,
   walletHistoryDto,
   walletHistoryQuery,
@@ -95,7 +96,9 @@ export const walletRoutes = [
     summary: 'Send the one-time code for unfreezing the wallet',
     access: 'subscriber',
     response: otpSentDto,
-    handle: (context, { actor, language }) => sendUnfreezeCode(context, actor, language),
+    body: unfreezeCodeBody,
+    handle: (context, { actor, body, language }) =>
+      sendUnfreezeCode(context, actor, { ...body, language }),
   },
   defineWalletChange({
     method: 'post',

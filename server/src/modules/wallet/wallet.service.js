@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { runTransaction } from '../../shared/db/database.js';
-import { getAccountBalance, openAccount } from '../ledger/ledger.service.js';
+import {
+  getAccountBalance,
+  listTransactionEntries,
+  openAccount,
+} from '../ledger/ledger.service.js';
 import { getRemainingDailyLimit } from './daily-limit.service.js';
 import { hashNrcDigits } from './nrc.service.js';
 import { getPinStatus, hashWalletPin } from './wallet-pin.service.js';
@@ -30,6 +34,16 @@ export async function getWalletByMsisdn(context, msisdn) {
 export async function listTerminatedWallets(context, msisdn) {
   const wallets = await repository.selectOpenWalletsByMsisdn(context.db, msisdn);
   return wallets.filter(({ terminatedAt }) => terminatedAt);
+}
+
+/** True if the transaction is in the history of the subscription's wallet, as a debit or a credit. */
+export async function isInWalletHistory(context, subscriptionId, transactionId) {
+  const wallet = await findWallet(context, subscriptionId);
+  if (!wallet) return false;
+  const entries = await listTransactionEntries(context, transactionId);
+  return entries.some(
+    ({ accountId, sequence }) => accountId === wallet.id && sequence > wallet.erasedSequence,
+  );
 }
 
 export async function openWallet(context, actor, { name, nrcDigits, walletPin }) {
