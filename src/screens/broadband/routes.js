@@ -1,1 +1,1 @@
-export const broadbandRoutes = {};
+export const broadbandRoutes = { Broadband: () => require('./BroadbandScreen').BroadbandScreen };

@@ -1,1 +1,3 @@
-export const numbersRoutes = {};
+export const numbersRoutes = {
+  NumberSearch: () => require('./NumberSearchScreen').NumberSearchScreen,
+};

@@ -1,1 +1,5 @@
-export const simOrdersRoutes = {};
+export const simOrdersRoutes = {
+  SimOrders: () => require('./SimOrdersScreen').SimOrdersScreen,
+  NewSimOrder: () => require('./NewSimOrderScreen').NewSimOrderScreen,
+  SimOrder: () => require('./SimOrderScreen').SimOrderScreen,
+};

@@ -1,1 +1,1 @@
-export const storesRoutes = {};
+export const storesRoutes = { Stores: () => require('./StoresScreen').StoresScreen };

@@ -12,7 +12,7 @@ import { msisdnField } from '../operators/operators.dto.js';
 import { otpCodeField, otpSentDto } from '../otp/otp.dto.js';
 import { transactionDto } from '../transactions/transactions.dto.js';
 import { walletPinField } from '../wallet/wallet.dto.js';
-import { getAccountStatus, getNextDueDate } from './accounts.service.js';
+import { SERVICE_DAYS_PER_PAYMENT, getAccountStatus, getNextDueDate } from './accounts.service.js';
 import { broadbandErrors } from './broadband.errors.js';
 
 const MAX_PRICE_MMK = 1_000_000;
@@ -70,6 +70,7 @@ export const accountDto = accountSummaryDto
     accountNo: z.string(),
     speedMbps: z.int(),
     priceMMK: z.int(),
+    periodDays: z.int().describe('The days of service that one payment adds'),
     nextDueDate: z.iso.date().describe('The due date after one more payment'),
   })
   .meta({ id: 'BroadbandAccount' });
@@ -96,8 +97,14 @@ export function presentAccountSummary(account, now) {
 
 export function presentAccount(account, now) {
   const { accountNo, speedMbps, priceMMK } = account;
-  const nextDueDate = getNextDueDate(account, now);
-  return { ...presentAccountSummary(account, now), accountNo, speedMbps, priceMMK, nextDueDate };
+  return {
+    ...presentAccountSummary(account, now),
+    accountNo,
+    speedMbps,
+    priceMMK,
+    periodDays: SERVICE_DAYS_PER_PAYMENT,
+    nextDueDate: getNextDueDate(account, now),
+  };
 }
 
 export function presentBillPayment(payment, actor) {

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { OtpForm } from '../../components/OtpForm';
+import { Button, EmptyState, Screen, TextField } from '../../components/ui';
+import { useFormat } from '../../hooks/useFormat';
+import { linkBroadband, requestBroadbandLinkCode } from '../../lib/api/broadbandClient';
+
+export function LinkAccountScreen({ onLinked }) {
+  const { t } = useFormat();
+  const [accountNoText, setAccountNoText] = useState('');
+  const codeRequest = useMutation({ mutationFn: () => requestBroadbandLinkCode(accountNoText) });
+
+  if (codeRequest.isSuccess) {
+    const { accountNo, contactLastDigits, resendAfterSeconds } = codeRequest.data;
+    return (
+      <Screen title={t('broadband.title')}>
+        <OtpForm
+          recipientLabel={`09 ••• ••• ${contactLastDigits}`}
+          resendAfterSeconds={resendAfterSeconds}
+          onVerify={async (code) => onLinked(await linkBroadband(accountNo, code))}
+          onResend={() => requestBroadbandLinkCode(accountNo)}
+        />
+        <Button variant="link" label={t('broadband.changeAccountNo')} onPress={codeRequest.reset} />
+      </Screen>
+    );
+  }
+
+  function changeAccountNo(text) {
+    codeRequest.reset();
+    setAccountNoText(text);
+  }
+
+  const footer = (
+    <Button
+      label={t('broadband.sendCode')}
+      isDisabled={accountNoText.trim() === ''}
+      isLoading={codeRequest.isPending}
+      onPress={codeRequest.mutate}
+    />
+  );
+  return (
+    <Screen title={t('broadband.title')} footer={footer}>
+      <EmptyState
+        icon="wifi"
+        tone="violet"
+        title={t('broadband.linkTitle')}
+        message={t('broadband.linkMessage')}
+      />
+      <TextField
+        label={t('broadband.accountNo')}
+        icon="hash"
+        autoCapitalize="characters"
+        autoComplete="off"
+        readOnly={codeRequest.isPending}
+        value={accountNoText}
+        onChangeText={changeAccountNo}
+        hint={t('broadband.accountNoHint')}
+        error={codeRequest.error?.message}
+      />
+    </Screen>
+  );
+}
