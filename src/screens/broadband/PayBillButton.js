@@ -18,7 +18,7 @@ export function PayBillButton({ account }) {
       <Button
         icon="credit-card"
         label={t('broadband.openWalletToPay')}
-        onPress={() => openScreen('Wallet')}
+        onPress={() => openScreen('OpenWallet')}
       />
     );
   }

@@ -23,7 +23,7 @@ function OrderForm({ route, navigation, regions, config: { priceMMK, maxStreetLe
   const format = useFormat();
   const { t, formatMsisdn, formatMoney } = format;
   const { ownMsisdn } = useActiveNumber();
-  const walletBalanceMMK = useWallet().data?.balanceMMK;
+  const wallet = useWallet().data;
   const [simType, setSimType] = useState('standard');
   const [address, setAddress] = useState({ region: null, township: null, street: '' });
   const [contactText, setContactText] = useState(formatMsisdn(ownMsisdn));
@@ -34,7 +34,9 @@ function OrderForm({ route, navigation, regions, config: { priceMMK, maxStreetLe
 
   // The number search returns its choice through the route.
   const reservedMsisdn = route.params?.reservedMsisdn ?? null;
-  const paymentSource = chosenSource ?? (walletBalanceMMK >= priceMMK ? 'wallet' : 'cash');
+  const walletBalanceMMK = wallet?.balanceMMK;
+  const canWalletPay = wallet?.status === 'active' && walletBalanceMMK >= priceMMK;
+  const paymentSource = chosenSource ?? (canWalletPay ? 'wallet' : 'cash');
   const contactMsisdn = contactLookup.recipient?.msisdn;
   const isComplete = Boolean(address.township && address.street.trim() && contactMsisdn);
   const isContactMissing = !contactMsisdn && !contactLookup.isLoading && !contactLookup.error;
@@ -84,11 +86,13 @@ function OrderForm({ route, navigation, regions, config: { priceMMK, maxStreetLe
         lookup={contactLookup}
         hasContactPicker
       />
-      <PaymentSourcePicker
-        sources={['wallet', 'cash']}
-        value={paymentSource}
-        onChange={setChosenSource}
-      />
+      <Section title={t('wallet.payWith')}>
+        <PaymentSourcePicker
+          sources={['wallet', 'cash']}
+          value={paymentSource}
+          onChange={setChosenSource}
+        />
+      </Section>
       <PaymentSheet payment={payment} />
       <DiscardGuard hasInput={address.street.trim() !== ''} />
     </Screen>
