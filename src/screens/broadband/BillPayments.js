@@ -1,7 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import {
   Button,
-  CURSOR_PAGING,
   Column,
   ListGroup,
   ListRow,
@@ -12,6 +10,7 @@ import {
 } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { fetchBroadbandPayments } from '../../lib/api/broadbandClient';
 import { PERSISTED } from '../../lib/queryCache';
 
@@ -42,10 +41,9 @@ function PaymentRow({ payment: { transactionId, amountMMK, dueDate, isReversed, 
 
 export function BillPayments({ accountNo }) {
   const { t } = useFormat();
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: [...BILL_PAYMENTS_KEY, { accountNo }],
-    queryFn: ({ pageParam }) => fetchBroadbandPayments(pageParam),
-    ...CURSOR_PAGING,
+    fetchPage: fetchBroadbandPayments,
     ...PERSISTED,
   });
   const payments = getQueryItems(query);

@@ -1,7 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
-  CURSOR_PAGING,
   ChipGroup,
   EmptyState,
   GroupedRow,
@@ -15,6 +13,7 @@ import {
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { useNumberHolds } from '../../hooks/useNumberHolds';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { searchNumbers } from '../../lib/api/numbersClient';
 import { NUMBER_MATCH_TYPES, normalizeNumberPattern } from '../../lib/contract';
 import { HoldCard } from './HoldCard';
@@ -32,11 +31,9 @@ export function NumberSearchScreen() {
   const [selectedMsisdn, setSelectedMsisdn] = useState(null);
   const typedPattern = useDebouncedValue(patternText);
   const search = { matchType, pattern: normalizeNumberPattern(matchType, typedPattern) };
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: ['numbers', search],
-    queryFn: ({ pageParam }) =>
-      searchNumbers({ matchType, pattern: typedPattern, cursor: pageParam }),
-    ...CURSOR_PAGING,
+    fetchPage: (cursor) => searchNumbers({ matchType, pattern: typedPattern, cursor }),
   });
   const numbers = getQueryItems(query);
 

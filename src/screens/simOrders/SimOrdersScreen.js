@@ -1,8 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { SimCard } from '../../components/SimCard';
 import {
   Button,
-  CURSOR_PAGING,
   EmptyState,
   GroupedRow,
   ListRow,
@@ -13,6 +11,7 @@ import {
 } from '../../components/ui';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useFormat } from '../../hooks/useFormat';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { fetchSimOrders } from '../../lib/api/simOrdersClient';
 import { PERSISTED } from '../../lib/queryCache';
 import { APPEARANCE_BY_STATUS } from './orderStatuses';
@@ -35,10 +34,9 @@ function OrderRow({ order, onPress }) {
 export function SimOrdersScreen({ navigation }) {
   const { t, formatMoney } = useFormat();
   const priceMMK = useAppConfig().data?.simOrders.priceMMK;
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: ['simOrders'],
-    queryFn: ({ pageParam }) => fetchSimOrders(pageParam),
-    ...CURSOR_PAGING,
+    fetchPage: fetchSimOrders,
     ...PERSISTED,
   });
   const orders = getQueryItems(query);
