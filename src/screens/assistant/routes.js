@@ -1,1 +1,3 @@
-export const assistantRoutes = {};
+export const assistantRoutes = {
+  Assistant: () => require('./AssistantScreen').AssistantScreen,
+};

@@ -1,51 +1,96 @@
-import { useState } from 'react';
-import { PaymentSheet } from '../../components/payments/PaymentSheet';
-import { Screen, SegmentedTabs } from '../../components/ui';
+import { useNavigationState } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { IconButton, ListGroup, ListRow, Row, Screen } from '../../components/ui';
 import { useActiveNumber } from '../../hooks/useActiveNumber';
 import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
-import { usePayment } from '../../hooks/usePayment';
-import { PURCHASE_PATH } from '../../lib/api/packsClient';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { fetchPackAdvice } from '../../lib/api/packsClient';
+import { PERSISTED, queryClient } from '../../lib/queryCache';
+import { AdviceCard } from './AdviceCard';
 import { PackBuilder } from './PackBuilder';
 import { PackCatalog } from './PackCatalog';
+import { PackPurchaseSheet } from './PackPurchaseSheet';
+import { listOpenOffers } from './packRules';
+import { PackViewTabs } from './PackViewTabs';
+import { usePackPurchase } from './usePackPurchase';
 
-export function PacksScreen() {
-  const { t, formatMsisdn, formatContents, formatDays } = useFormat();
-  const { msisdn } = useActiveNumber();
-  const mainMMK = useHome().data?.balance.mainMMK;
-  const payment = usePayment();
-  const [view, setView] = useState('catalog');
+/** `route.params.msisdn` replaces the active number until the user leaves this tab. */
+function useShownNumber({ route, navigation }) {
+  const activeNumber = useActiveNumber();
+  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
+  useEffect(() => {
+    if (!isCurrentTab) navigation.setParams({ msisdn: undefined });
+  }, [isCurrentTab, navigation]);
+  return route.params?.msisdn ?? activeNumber.msisdn;
+}
 
-  function confirmPurchase(title, pack, selection) {
-    payment.start({
-      path: PURCHASE_PATH,
-      body: { msisdn, ...selection, paymentSource: 'main', expectedPriceMMK: pack.priceMMK },
-      title,
-      amountMMK: pack.priceMMK,
-      sourceBalanceMMK: mainMMK,
-      rows: [
-        { label: t('payment.to'), value: formatMsisdn(msisdn) },
-        { label: t('packs.contents'), value: formatContents(pack) },
-        { label: t('packs.validity'), value: formatDays(pack.validityDays) },
-        { label: t('payment.paidWith'), value: t('payment.sources.main') },
-      ],
-    });
-  }
+function PersonalCatalog({ msisdn, onBuy }) {
+  const offers = listOpenOffers(useHome(msisdn).data);
+  const { data } = useQuery({
+    queryKey: ['packAdvice', { msisdn }],
+    queryFn: () => fetchPackAdvice(msisdn),
+    ...PERSISTED,
+  });
+  const advice = data?.advice;
+  return (
+    <PackCatalog
+      bestFit={advice?.recommendation?.pack}
+      offers={offers}
+      header={advice && <AdviceCard advice={advice} />}
+      onBuy={onBuy}
+    />
+  );
+}
 
-  const views = ['catalog', 'builder'].map((value) => ({ value, label: t(`packs.${value}`) }));
+export function PacksScreen({ route, navigation }) {
+  const { t, formatMsisdn } = useFormat();
+  const { openScreen } = useOpenScreen();
+  const msisdn = useShownNumber({ route, navigation });
+  const purchase = usePackPurchase({ msisdn });
+  const isBuilding = route.params?.tab === 'builder';
+
+  const shortcuts = (
+    <Row>
+      <IconButton
+        isFramed
+        icon="gift"
+        label={t('packs.forAnotherNumber')}
+        onPress={() => openScreen('BuyPackForNumber')}
+      />
+      <IconButton
+        isFramed
+        icon="repeat"
+        label={t('packs.renewals.title')}
+        onPress={() => openScreen('Renewals')}
+      />
+    </Row>
+  );
   return (
     <Screen
       isTab
       eyebrow={t('packs.forNumber', { number: formatMsisdn(msisdn) })}
       title={t('tabs.Packs')}
+      trailing={shortcuts}
+      onRefresh={() => queryClient.invalidateQueries()}
     >
-      <SegmentedTabs options={views} value={view} onChange={setView} />
-      {view === 'catalog' ? (
-        <PackCatalog onBuy={confirmPurchase} />
+      <PackViewTabs isBuilding={isBuilding} onChange={(tab) => navigation.setParams({ tab })} />
+      {isBuilding ? (
+        <PackBuilder balanceMMK={purchase.sourceBalanceMMK} onBuy={purchase.buyPack} />
       ) : (
-        <PackBuilder onBuy={confirmPurchase} />
+        <PersonalCatalog msisdn={msisdn} onBuy={purchase.buyPack} />
       )}
-      <PaymentSheet payment={payment} />
+      <ListGroup>
+        <ListRow
+          icon="target"
+          tone="violet"
+          title={t('packs.gemHunt')}
+          subtitle={t('packs.gemHuntHint')}
+          onPress={() => openScreen('GemHunt')}
+        />
+      </ListGroup>
+      <PackPurchaseSheet purchase={purchase} />
     </Screen>
   );
 }

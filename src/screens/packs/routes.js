@@ -1,1 +1,5 @@
-export const packsRoutes = {};
+export const packsRoutes = {
+  BuyPackForNumber: () => require('./BuyPackForNumberScreen').BuyPackForNumberScreen,
+  Offer: () => require('./OfferScreen').OfferScreen,
+  Renewals: () => require('./RenewalsScreen').RenewalsScreen,
+};

@@ -17,7 +17,7 @@ export const LINKS = {
   wallet: buildLinkChip('Wallet', 'Go to wallet', 'ပိုက်ဆံအိတ်သို့'),
   rewards: buildLinkChip('Rewards', 'Rewards', 'ဆုလာဘ်များ'),
   wheel: buildLinkChip('Wheel', 'Spin the wheel', 'ကံစမ်းဘီး လှည့်မည်'),
-  gemHunt: buildLinkChip('GemHunt', 'Gem Hunt', 'ကျောက်မျက်ရှာပုံတော်'),
+  gemHunt: buildLinkChip('GemHunt', 'Gem Hunt', 'ရတနာရှာပုံတော်'),
   invite: buildLinkChip('Invite', 'Invite friends', 'သူငယ်ချင်း ဖိတ်မည်'),
   linkedNumbers: buildLinkChip('LinkedNumbers', 'Linked numbers', 'ချိတ်ထားသော နံပါတ်များ'),
   security: buildLinkChip('Security', 'Security', 'လုံခြုံရေး'),

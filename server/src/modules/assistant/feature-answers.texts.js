@@ -116,6 +116,6 @@ export function describeGames({ canSpin }, { gemsFound, levels }) {
     : { en: 'Your next free spin is tomorrow.', my: 'မနက်ဖြန်တွင် အခမဲ့ ထပ်လှည့်နိုင်ပါမည်။' };
   return {
     en: `${spin.en} You have found ${gemsFound} of ${levels.length} gems this month.`,
-    my: `${spin.my} ယခုလတွင် ကျောက်မျက် ${levels.length} လုံးအနက် ${gemsFound} လုံး တွေ့ပြီးပါပြီ။`,
+    my: `${spin.my} ယခုလတွင် ရတနာ ${levels.length} လုံးအနက် ${gemsFound} လုံး တွေ့ပြီးပါပြီ။`,
   };
 }

@@ -31,7 +31,7 @@ export const TOPIC_RULES = [
     'go|gone|went|missing|disappear|lost|drop|dropped|less|eat|ပျောက်|ဘယ်ရောက်|လျော့|ကုန်သွား',
   ],
   ['invite', 'invite|refer|referral|ဖိတ်'],
-  ['games', 'game|gem|spin|wheel|coin|prize|play|ဂိမ်း|ကံစမ်း|ကျောက်မျက်|ဒင်္ဂါး'],
+  ['games', 'game|gem|spin|wheel|coin|prize|play|ဂိမ်း|ကံစမ်း|ကျောက်မျက်|ရတနာ|ဒင်္ဂါး'],
   ['offers', 'offer|promo|promotion|discount|deal|free|ပရိုမိုး|ကမ်းလှမ်း|လျှော့|အထူး|အခမဲ့'],
   ['builder', 'build|custom|customize|စိတ်ကြိုက်', `${PACK}|${DATA}`],
   ['advice', 'recommend|suggest|advice|best|cheap|cheapest|အကြံ|အကောင်းဆုံး|အသက်သာ|သင့်တော်'],

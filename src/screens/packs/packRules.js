@@ -1,0 +1,21 @@
+const MB_PER_GB = 1000;
+
+/** Returns the price per GB, or per minute for a pack without data. */
+export function getUnitPrice({ dataMB, voiceMin }, priceMMK) {
+  if (dataMB > 0)
+    return { unit: 'gigabyte', priceMMK: Math.round((priceMMK * MB_PER_GB) / dataMB) };
+  return { unit: 'minute', priceMMK: Math.round(priceMMK / voiceMin) };
+}
+
+/** A cached Home can hold offers that have ended since. */
+export function listOpenOffers(home) {
+  return (home?.offers ?? []).filter((offer) => Date.parse(offer.expiresAt) > Date.now());
+}
+
+/** Returns the fields that name the pack in a purchase. A pack without an id is a custom one. */
+export function buildSelection({ pack, offer }) {
+  if (offer) return { offerId: offer.id };
+  if (pack.id) return { packId: pack.id };
+  const { dataMB, voiceMin, validityDays } = pack;
+  return { customPack: { dataMB, voiceMin, validityDays } };
+}
