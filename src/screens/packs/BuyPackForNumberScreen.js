@@ -76,7 +76,7 @@ export function BuyPackForNumberScreen({ route }) {
               message={t('packs.anyNumber.noWalletMessage')}
               action={{
                 label: t('packs.anyNumber.openWallet'),
-                onPress: () => openScreen('Wallet'),
+                onPress: () => openScreen('OpenWallet'),
               }}
             />
           )

@@ -16,6 +16,7 @@ export function PackPurchaseSheet({ purchase }) {
           msisdn={msisdn}
           value={order.paymentSource}
           onChange={(paymentSource) => changeOrder({ paymentSource })}
+          onLeave={payment.close}
         />
       )}
       {canRenew && (

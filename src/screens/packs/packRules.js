@@ -11,11 +11,3 @@ export function getUnitPrice({ dataMB, voiceMin }, priceMMK) {
 export function listOpenOffers(home) {
   return (home?.offers ?? []).filter((offer) => Date.parse(offer.expiresAt) > Date.now());
 }
-
-/** Returns the fields that name the pack in a purchase. A pack without an id is a custom one. */
-export function buildSelection({ pack, offer }) {
-  if (offer) return { offerId: offer.id };
-  if (pack.id) return { packId: pack.id };
-  const { dataMB, voiceMin, validityDays } = pack;
-  return { customPack: { dataMB, voiceMin, validityDays } };
-}

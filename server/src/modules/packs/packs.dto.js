@@ -77,6 +77,8 @@ export const purchaseDto = transactionDto.extend({
   pack: packDto,
   packExpiresAt: timeField().optional(),
   renewsAt: timeField().optional(),
+  operator: z.enum(OPERATORS).optional(),
+  unlockedGemLevel: z.int().optional(),
   walletBalanceMMK: z.int().optional(),
 });
 

@@ -36,16 +36,21 @@ async function resolvePack(context, purchase, operator) {
   return pack;
 }
 
+function buildSale({ payment, order }, subscription, pack) {
+  const subtype = order.offerId ? 'offer' : null;
+  return { payment, subscription, pack, subtype, autoRenew: order.autoRenew };
+}
+
 async function notifyHolder(context, actor, { subscription, pack }, buildSms) {
   if (subscription.id === actor.subscriptionId) return;
   await queueSubscriberSms(context, subscription.id, buildSms({ pack, payerMsisdn: actor.msisdn }));
 }
 
 async function buyWithMainBalance(context, purchase) {
-  const { actor, payment, order } = purchase;
+  const { actor, order } = purchase;
   const subscription = await getManagedSubscription(context, actor, order.msisdn);
   const pack = await resolvePack(context, purchase, ON_NET_OPERATOR);
-  const sale = { payment, subscription, pack, autoRenew: order.autoRenew };
+  const sale = buildSale(purchase, subscription, pack);
   await notifyHolder(context, actor, sale, buildLinkedPurchaseSms);
   return sellFromMainBalance(context, sale);
 }
@@ -55,11 +60,7 @@ async function buyWithWallet(context, purchase, wallet) {
   const operator = getOperator(context, order.msisdn);
   const pack = await resolvePack(context, purchase, operator);
   if (operator === ON_NET_OPERATOR) {
-    const sale = {
-      payment,
-      subscription: await getActiveSubscription(context, order.msisdn),
-      pack,
-    };
+    const sale = buildSale(purchase, await getActiveSubscription(context, order.msisdn), pack);
     await notifyHolder(context, actor, sale, buildGiftSms);
     return sellFromWallet(context, wallet, sale);
   }

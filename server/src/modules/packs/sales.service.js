@@ -11,10 +11,14 @@ const PACK_SALES = { systemAccount: 'packSales' };
  * @property {{id: string, msisdn: string}} subscription
  * @property {object} pack Its `priceMMK` is the amount charged.
  * @property {boolean} [autoRenew]
+ * @property {'offer' | 'renewal' | null} [subtype]
  */
 
 /** A `pack.purchased` listener may return `{payerDetails}` for the receipt. */
-async function deliverPack(context, { payment, subscription, pack, autoRenew = false }) {
+async function deliverPack(
+  context,
+  { payment, subscription, pack, autoRenew = false, subtype = null },
+) {
   const transactionId = payment.id;
   const subscriptionId = subscription.id;
   const { expiresAt } = await grantBucket(context, { subscriptionId, transactionId }, pack);
@@ -28,6 +32,7 @@ async function deliverPack(context, { payment, subscription, pack, autoRenew = f
   });
   return {
     kind: 'pack',
+    subtype,
     amountMMK: pack.priceMMK,
     msisdn: subscription.msisdn,
     subscriptionId,

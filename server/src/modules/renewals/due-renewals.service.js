@@ -59,11 +59,9 @@ async function skipRenewal(context, renewal, skipReason) {
 async function chargeRenewal(context, renewal, pack) {
   const subscription = await getSubscription(context, renewal.subscriptionId);
   const payment = buildInternalPayment(subscription.id, `renewal:${renewal.transactionId}`);
+  const sale = { payment, subscription, pack, subtype: 'renewal', autoRenew: true };
   await executePayment(context, payment, {
-    perform: async (context) => ({
-      ...(await sellFromMainBalance(context, { payment, subscription, pack, autoRenew: true })),
-      subtype: 'renewal',
-    }),
+    perform: (context) => sellFromMainBalance(context, sale),
   });
   await notifySubscriber(context, renewal, 'renewed', buildRenewedTexts(pack));
 }
