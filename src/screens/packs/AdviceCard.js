@@ -7,10 +7,10 @@ function describeDataEnd(dataEnd, { t, formatShortDate }) {
   return t(`packs.advice.dataEnd.${dataEnd.cause}`, { date: formatShortDate(dataEnd.endsAt) });
 }
 
-function describeReason({ historyDayCount, dailyUsage, recommendation }, { t, formatContents }) {
+function describeReason({ dailyUsage, recommendation }, { t, formatContents }) {
   const usage = formatContents(dailyUsage);
   return [
-    usage && t('packs.advice.dailyUsage', { usage, dayCount: historyDayCount }),
+    usage && t('packs.advice.dailyUsage', { usage }),
     t(recommendation ? 'packs.advice.cheapest' : 'packs.advice.noPackCovers'),
   ]
     .filter(Boolean)

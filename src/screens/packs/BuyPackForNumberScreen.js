@@ -48,7 +48,7 @@ function RecipientForm({ initialNumber }) {
       {isLoading && <Skeleton heights={[44, 88, 88]} />}
       {!recipient && !isLoading && (
         <EmptyState
-          icon="gift"
+          icon="user-plus"
           title={t('packs.anyNumber.emptyTitle')}
           message={t('packs.anyNumber.emptyMessage')}
         />

@@ -26,8 +26,8 @@ function BalanceAfter({ amountMMK }) {
   const { t, formatMoney } = useFormat();
   const isShort = amountMMK < 0;
   return (
-    <Column align="flex-end">
-      <Text variant="secondary">{t(isShort ? 'packs.shortBy' : 'payment.balanceAfter')}</Text>
+    <Column align="flex-end" style={{ flexGrow: 1 }}>
+      <Text variant="secondary">{t(isShort ? 'packs.shortBy' : 'packs.balanceAfter')}</Text>
       <Text variant="strong" tone={isShort ? 'warning' : 'text'}>
         {formatMoney(Math.abs(amountMMK))}
       </Text>

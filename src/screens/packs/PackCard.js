@@ -5,29 +5,22 @@ import { brand, radius, spacing, useTheme } from '../../theme';
 import { getUnitPrice } from './packRules';
 import { PackTile } from './PackTile';
 
-function PricePill({ priceMMK, regularPriceMMK, isFilled }) {
+function PricePill({ priceMMK, isFilled }) {
   const { formatMoney } = useFormat();
   const { colors } = useTheme();
   const pillStyle = isFilled
     ? { backgroundColor: brand.orange, borderColor: brand.orange }
     : { borderColor: colors.outline };
   return (
-    <Column align="center">
-      <View style={[styles.pill, pillStyle]}>
-        <Text variant="strong" color={isFilled ? brand.ink : colors.text}>
-          {formatMoney(priceMMK)}
-        </Text>
-      </View>
-      {priceMMK < regularPriceMMK && (
-        <Text variant="secondary" style={styles.regularPrice}>
-          {formatMoney(regularPriceMMK)}
-        </Text>
-      )}
-    </Column>
+    <View style={[styles.pill, pillStyle]}>
+      <Text variant="strong" color={isFilled ? brand.ink : colors.text}>
+        {formatMoney(priceMMK)}
+      </Text>
+    </View>
   );
 }
 
-/** One pack on sale, at the price of `offer` if given. `highlight` is the reason why it stands out. */
+/** One pack on sale, at the price of `offer` if given. `highlight` says why it stands out. */
 export function PackCard({ pack, offer, highlight, onBuy }) {
   const { t, localize, formatContents, formatDays, formatMoney, formatNumber } = useFormat();
   const { priceMMK } = offer ?? pack;
@@ -46,10 +39,20 @@ export function PackCard({ pack, offer, highlight, onBuy }) {
         <PackTile pack={pack} />
         <Row isFlexible canWrap>
           <Column style={styles.description}>
-            {badges.length > 0 && (
+            {Boolean(highlight) && (
               <Text variant="caption" tone="primary">
-                {badges[0]}
+                {highlight}
               </Text>
+            )}
+            {offer && (
+              <Row gap={null} canWrap>
+                <Text variant="caption" tone="primary" style={styles.offerLabel}>
+                  {t('packs.yourOffer')}
+                </Text>
+                <Text variant="caption" tone="secondary" style={styles.regularPrice}>
+                  {formatNumber(pack.priceMMK)}
+                </Text>
+              </Row>
             )}
             <Text variant="rowTitle">{localize(pack)}</Text>
             {Boolean(extras) && <Text variant="secondary">{`+ ${extras}`}</Text>}
@@ -60,11 +63,7 @@ export function PackCard({ pack, offer, highlight, onBuy }) {
               })}
             </Text>
           </Column>
-          <PricePill
-            priceMMK={priceMMK}
-            regularPriceMMK={pack.priceMMK}
-            isFilled={badges.length > 0}
-          />
+          <PricePill priceMMK={priceMMK} isFilled={Boolean(highlight || offer)} />
         </Row>
       </Row>
     </Card>
@@ -82,5 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.pill,
   },
+  offerLabel: { marginRight: 6 },
   regularPrice: { textDecorationLine: 'line-through' },
 });

@@ -55,7 +55,7 @@ export function PacksScreen({ route, navigation }) {
     <Row>
       <IconButton
         isFramed
-        icon="gift"
+        icon="user-plus"
         label={t('packs.forAnotherNumber')}
         onPress={() => openScreen('BuyPackForNumber')}
       />

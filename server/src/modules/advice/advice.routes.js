@@ -13,7 +13,7 @@ export const adviceRoutes = [
     response: packAdviceDto,
     async handle(context, { actor, query }) {
       const subscription = await getManagedSubscription(context, actor, query.msisdn);
-      return { advice: await getPackAdvice(context, subscription.id) };
+      return { advice: await getPackAdvice(context, subscription) };
     },
   },
 ];

@@ -28,7 +28,7 @@ export async function answerBalance(context, { subscription }) {
 export async function answerData(context, { subscription }) {
   const [{ dataMB }, advice] = await Promise.all([
     getBalance(context, subscription),
-    getPackAdvice(context, subscription.id),
+    getPackAdvice(context, subscription),
   ]);
   return {
     text: texts.describeDataLeft(dataMB, advice?.dataEnd, context.clock.now()),

@@ -12,14 +12,14 @@ import * as texts from './feature-answers.texts.js';
 /** Only answerAdvice reads the selected number; the rest read the actor's own account. */
 
 export async function answerAdvice(context, { subscription }) {
-  const advice = await getPackAdvice(context, subscription.id);
+  const advice = await getPackAdvice(context, subscription);
   const chips = [LINKS.packs, LINKS.builder, QUESTIONS.offers];
   if (!advice?.recommendation) return { text: texts.NO_ADVICE, chips };
 
-  const { pack } = advice.recommendation;
+  const { pack, priceMMK } = advice.recommendation;
   return {
     text: texts.describeAdvice(advice.dailyUsage, pack),
-    facts: texts.listPackFacts(pack),
+    facts: texts.listPackFacts({ ...pack, priceMMK }),
     chips,
   };
 }
