@@ -1,1 +1,3 @@
-export const creditRoutes = {};
+export const creditRoutes = {
+  EmergencyCredit: () => require('./EmergencyCreditScreen').EmergencyCreditScreen,
+};

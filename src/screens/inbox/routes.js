@@ -1,1 +1,1 @@
-export const inboxRoutes = {};
+export const inboxRoutes = { Inbox: () => require('./InboxScreen').InboxScreen };

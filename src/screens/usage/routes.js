@@ -1,1 +1,4 @@
-export const usageRoutes = {};
+export const usageRoutes = {
+  Usage: () => require('./UsageScreen').UsageScreen,
+  BalanceProtection: () => require('./BalanceProtectionScreen').BalanceProtectionScreen,
+};

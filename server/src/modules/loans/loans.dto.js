@@ -26,11 +26,13 @@ const loanDto = offerDto
   })
   .meta({ id: 'Loan' });
 
-export const loanStatusDto = listOf(loanDto).extend({
-  eligibility: z.enum(['eligible', 'loanOutstanding', 'subscriptionTooNew']),
-  eligibleAt: timeField(),
-  terms: loanTermsDto,
-});
+export const loanStatusDto = listOf(loanDto)
+  .extend({
+    eligibility: z.enum(['eligible', 'loanOutstanding', 'subscriptionTooNew']),
+    eligibleAt: timeField(),
+    terms: loanTermsDto,
+  })
+  .meta({ id: 'LoanStatus' });
 
 export function presentLoan({ id, amountMMK, feeMMK, owedMMK, takenAt, repaidAt }) {
   const status = owedMMK > 0 ? 'active' : 'repaid';

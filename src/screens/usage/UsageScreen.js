@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { DayGroupedList } from '../../components/DayGroupedList';
+import { TransactionRow } from '../../components/transactions/TransactionRow';
+import { ChipGroup, EmptyState, IconButton, QueryView, Screen } from '../../components/ui';
+import { useActiveNumber } from '../../hooks/useActiveNumber';
+import { useFormat } from '../../hooks/useFormat';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { UsageChart } from './UsageChart';
+import { KINDS_BY_FILTER, useHistory, useUsage } from './useUsageQueries';
+
+/** The server keeps these from a linked number's owner. */
+const HOLDER_ONLY_FILTERS = ['credit', 'prizes'];
+
+function EmptyHistory({ isFiltered, onClearFilter }) {
+  const { t } = useFormat();
+  const { openScreen } = useOpenScreen();
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon="filter"
+        title={t('usage.noMatchTitle')}
+        action={{ label: t('common.viewAll'), variant: 'outline', onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="file-text"
+      title={t('usage.emptyTitle')}
+      message={t('usage.emptyMessage')}
+      action={{ label: t('common.topUp'), icon: 'plus', onPress: () => openScreen('TopUp') }}
+    />
+  );
+}
+
+const renderRow = (transaction) => (
+  <TransactionRow transaction={transaction} changeMMK={transaction.mainChangeMMK} />
+);
+
+export function UsageScreen() {
+  const { t, formatMsisdn } = useFormat();
+  const { openScreen } = useOpenScreen();
+  const { msisdn, isOwn } = useActiveNumber();
+  const [filter, setFilter] = useState('all');
+  const usage = useUsage(msisdn);
+  const history = useHistory(msisdn, filter);
+  const filterOptions = Object.keys(KINDS_BY_FILTER)
+    .filter((name) => isOwn || !HOLDER_ONLY_FILTERS.includes(name))
+    .map((name) => ({ value: name, label: t(`usage.filters.${name}`) }));
+
+  // When neither request has data to show, the list's error state stands for both.
+  const hasFailedEntirely = [usage, history].every((query) => query.isError && !query.data);
+  const header = !hasFailedEntirely && (
+    <>
+      <QueryView query={usage} skeletonHeights={[50, 270]} hasStaleNotice={!history.data}>
+        {({ items }) => <UsageChart days={items} />}
+      </QueryView>
+      <ChipGroup
+        label={t('usage.filterLabel')}
+        options={filterOptions}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+  const protectionButton = (
+    <IconButton
+      isFramed
+      icon="shield"
+      label={t('usage.protection.title')}
+      onPress={() => openScreen('BalanceProtection')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('usage.title')}
+      eyebrow={!isOwn && formatMsisdn(msisdn)}
+      trailing={protectionButton}
+      isScrollable={false}
+    >
+      <DayGroupedList
+        query={history}
+        header={header}
+        empty={
+          <EmptyHistory isFiltered={filter !== 'all'} onClearFilter={() => setFilter('all')} />
+        }
+        renderRow={renderRow}
+        onRefresh={() => Promise.all([usage.refetch(), history.refetch()])}
+      />
+    </Screen>
+  );
+}
