@@ -33,7 +33,7 @@ captureScreen('usage', { path: '/usage', states: ['loading', 'error', 'offline']
 captureScreen('usage-spend', {
   path: '/usage',
   async act(page, t) {
-    await getText(page, t('usage.spend')).click();
+    await tap(page, t('usage.spend'));
     await page.getByRole('radio', { name: t('usage.filters.charges') }).click();
     await page.getByRole('slider').click({ position: { x: 135, y: 80 } });
   },

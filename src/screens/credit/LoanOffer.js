@@ -26,8 +26,10 @@ function AmountOption({ offer, isChecked, onPress }) {
       onPress={onPress}
     >
       <Icon name={isChecked ? 'check-circle' : 'circle'} tone={isChecked ? 'primary' : 'outline'} />
-      <Amount variant="title" value={offer.amountMMK} />
-      <Text variant="secondary">{feeText}</Text>
+      <Amount variant="heading" value={offer.amountMMK} />
+      <Text variant="caption" tone="secondary">
+        {feeText}
+      </Text>
     </Card>
   );
 }

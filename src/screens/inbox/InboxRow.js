@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Column, IconBadge, Row, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
-import { brand, radius, spacing } from '../../theme';
+import { brand, radius, spacing, useTheme } from '../../theme';
 
 const DEFAULT_APPEARANCE = { icon: 'bell', tone: 'info' };
 
@@ -19,26 +19,36 @@ const APPEARANCE_BY_TYPE = {
   linkRevoked: { icon: 'user-x', tone: 'info' },
 };
 
+function UnreadDot() {
+  const { t } = useFormat();
+  const { colors } = useTheme();
+  return (
+    <View
+      role="img"
+      aria-label={t('inbox.unread')}
+      style={[styles.dot, { borderColor: colors.card }]}
+    />
+  );
+}
+
 export function InboxRow({ entry, onPress }) {
-  const { t, localize, formatTime } = useFormat();
+  const { localize, formatTime } = useFormat();
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      <IconBadge {...(APPEARANCE_BY_TYPE[entry.type] ?? DEFAULT_APPEARANCE)} />
+      <View>
+        <IconBadge {...(APPEARANCE_BY_TYPE[entry.type] ?? DEFAULT_APPEARANCE)} />
+        {!entry.isRead && <UnreadDot />}
+      </View>
       <Column isFlexible>
-        <Row align="baseline">
-          <Text variant="rowTitle" style={styles.text}>
-            {localize(entry, 'title')}
-          </Text>
+        <Row align="baseline" justify="space-between">
+          <Text variant="rowTitle">{localize(entry, 'title')}</Text>
           <Text variant="caption" tone={entry.isRead ? 'secondary' : 'primary'} style={styles.time}>
             {formatTime(entry.createdAt)}
           </Text>
         </Row>
-        <Row>
-          <Text variant="secondary" tone={entry.isRead ? 'secondary' : 'text'} style={styles.text}>
-            {localize(entry, 'body')}
-          </Text>
-          {!entry.isRead && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
-        </Row>
+        <Text variant="secondary" tone={entry.isRead ? 'secondary' : 'text'}>
+          {localize(entry, 'body')}
+        </Text>
       </Column>
     </Touchable>
   );
@@ -46,7 +56,15 @@ export function InboxRow({ entry, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  text: { flex: 1 },
   time: { flexShrink: 0 },
-  dot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: brand.orange },
+  dot: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    backgroundColor: brand.orange,
+  },
 });

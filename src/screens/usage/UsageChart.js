@@ -23,6 +23,7 @@ function SpendBreakdown({ days }) {
   return (
     <>
       <Divider />
+      <Text variant="label">{t('usage.fromMainBalance')}</Text>
       <DetailRows rows={rows} />
     </>
   );

@@ -33,9 +33,22 @@ function EmptyHistory({ isFiltered, onClearFilter }) {
   );
 }
 
-const renderRow = (transaction) => (
-  <TransactionRow transaction={transaction} changeMMK={transaction.mainChangeMMK} />
-);
+/** A payment for another number names it, and has no sign, since it left this balance alone. */
+function HistoryRow({ transaction, listedMsisdn }) {
+  const { t, formatMsisdn } = useFormat();
+  const { msisdn, mainChangeMMK } = transaction;
+  const isForOtherNumber = Boolean(msisdn) && msisdn !== listedMsisdn;
+  const recipientLabel = isForOtherNumber
+    ? t('usage.forNumber', { number: formatMsisdn(msisdn) })
+    : undefined;
+  return (
+    <TransactionRow
+      transaction={transaction}
+      changeMMK={mainChangeMMK}
+      timeLabel={recipientLabel}
+    />
+  );
+}
 
 export function UsageScreen() {
   const { t, formatMsisdn } = useFormat();
@@ -85,7 +98,7 @@ export function UsageScreen() {
         empty={
           <EmptyHistory isFiltered={filter !== 'all'} onClearFilter={() => setFilter('all')} />
         }
-        renderRow={renderRow}
+        renderRow={(transaction) => <HistoryRow transaction={transaction} listedMsisdn={msisdn} />}
         onRefresh={() => Promise.all([usage.refetch(), history.refetch()])}
       />
     </Screen>
