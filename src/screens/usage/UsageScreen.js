@@ -1,10 +1,18 @@
 import { useState } from 'react';
 import { DayGroupedList } from '../../components/DayGroupedList';
 import { TransactionRow } from '../../components/transactions/TransactionRow';
-import { ChipGroup, EmptyState, IconButton, QueryView, Screen } from '../../components/ui';
+import {
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  QueryPlaceholder,
+  QueryView,
+  Screen,
+} from '../../components/ui';
 import { useActiveNumber } from '../../hooks/useActiveNumber';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useIsOffline } from '../../lib/stores/connectivityStore';
 import { UsageChart } from './UsageChart';
 import { KINDS_BY_FILTER, useHistory, useUsage } from './useUsageQueries';
 
@@ -50,22 +58,25 @@ function HistoryRow({ transaction, listedMsisdn }) {
   );
 }
 
-export function UsageScreen() {
-  const { t, formatMsisdn } = useFormat();
-  const { openScreen } = useOpenScreen();
-  const { msisdn, isOwn } = useActiveNumber();
+function UsageContent({ msisdn, isOwn }) {
+  const { t } = useFormat();
+  const isOffline = useIsOffline();
   const [filter, setFilter] = useState('all');
   const usage = useUsage(msisdn);
   const history = useHistory(msisdn, filter);
+  const refetchAll = () => Promise.all([usage.refetch(), history.refetch()]);
+
+  if ([usage, history].every((query) => query.isError && !query.data)) {
+    return <QueryPlaceholder query={{ ...usage, refetch: refetchAll }} />;
+  }
+
   const filterOptions = Object.keys(KINDS_BY_FILTER)
     .filter((name) => isOwn || !HOLDER_ONLY_FILTERS.includes(name))
     .map((name) => ({ value: name, label: t(`usage.filters.${name}`) }));
-
-  // When neither request has data to show, the list's error state stands for both.
-  const hasFailedEntirely = [usage, history].every((query) => query.isError && !query.data);
-  const header = !hasFailedEntirely && (
+  const listHasStaleNotice = Boolean(history.data) && (isOffline || history.isError);
+  const header = (
     <>
-      <QueryView query={usage} skeletonHeights={[50, 270]} hasStaleNotice={!history.data}>
+      <QueryView query={usage} skeletonHeights={[50, 270]} hasStaleNotice={!listHasStaleNotice}>
         {({ items }) => <UsageChart days={items} />}
       </QueryView>
       <ChipGroup
@@ -76,6 +87,21 @@ export function UsageScreen() {
       />
     </>
   );
+  return (
+    <DayGroupedList
+      query={history}
+      header={header}
+      empty={<EmptyHistory isFiltered={filter !== 'all'} onClearFilter={() => setFilter('all')} />}
+      renderRow={(transaction) => <HistoryRow transaction={transaction} listedMsisdn={msisdn} />}
+      onRefresh={refetchAll}
+    />
+  );
+}
+
+export function UsageScreen() {
+  const { t, formatMsisdn } = useFormat();
+  const { openScreen } = useOpenScreen();
+  const { msisdn, isOwn } = useActiveNumber();
   const protectionButton = (
     <IconButton
       isFramed
@@ -84,7 +110,6 @@ export function UsageScreen() {
       onPress={() => openScreen('BalanceProtection')}
     />
   );
-
   return (
     <Screen
       title={t('usage.title')}
@@ -92,15 +117,7 @@ export function UsageScreen() {
       trailing={protectionButton}
       isScrollable={false}
     >
-      <DayGroupedList
-        query={history}
-        header={header}
-        empty={
-          <EmptyHistory isFiltered={filter !== 'all'} onClearFilter={() => setFilter('all')} />
-        }
-        renderRow={(transaction) => <HistoryRow transaction={transaction} listedMsisdn={msisdn} />}
-        onRefresh={() => Promise.all([usage.refetch(), history.refetch()])}
-      />
+      <UsageContent key={msisdn} msisdn={msisdn} isOwn={isOwn} />
     </Screen>
   );
 }
