@@ -42,11 +42,12 @@ test('scrolling loads the older pages', async ({ page }) => {
   const subscriber = await createSubscriber({ mainMMK: 5000 });
   await Promise.all(Array.from({ length: 65 }, () => reportUsage(subscriber, { sms: 1 })));
   await openApp(page, subscriber, { path: '/usage' });
+  await page.getByText('SMS outside a pack').first().hover();
 
   await expect(async () => {
-    await getText(page, 'SMS outside a pack').scrollIntoViewIfNeeded({ timeout: 500 });
+    await page.mouse.wheel(0, 800);
     await expect(getText(page, '+5,000')).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 20_000 });
 });
 
 test('My usage shows its cached chart and history after a restart without internet', async ({
