@@ -1,1 +1,3 @@
-export const securityRoutes = {};
+export const securityRoutes = {
+  Security: () => require('./SecurityScreen').SecurityScreen,
+};

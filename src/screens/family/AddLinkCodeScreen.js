@@ -1,0 +1,30 @@
+import { OtpForm } from '../../components/OtpForm';
+import { Screen, showToast } from '../../components/ui';
+import { useFormat } from '../../hooks/useFormat';
+import { requestLinkCode, verifyLink } from '../../lib/api/linksClient';
+import { playSuccessHaptic } from '../../lib/haptics';
+import { upsertCachedLink } from './linkCache';
+
+export function AddLinkCodeScreen({ route, navigation }) {
+  const { t, formatMsisdn } = useFormat();
+  const { typedNumber, msisdn, nickname, resendAfterSeconds } = route.params;
+
+  async function verifyCode(code) {
+    const { linkedAccount } = await verifyLink({ msisdn: typedNumber, nickname, code });
+    upsertCachedLink(linkedAccount);
+    playSuccessHaptic();
+    showToast(t('family.linked', { name: linkedAccount.nickname }));
+    navigation.pop(2);
+  }
+
+  return (
+    <Screen title={t('family.codeTitle')}>
+      <OtpForm
+        recipientLabel={msisdn ? formatMsisdn(msisdn) : typedNumber}
+        resendAfterSeconds={resendAfterSeconds}
+        onVerify={verifyCode}
+        onResend={() => requestLinkCode(typedNumber)}
+      />
+    </Screen>
+  );
+}
