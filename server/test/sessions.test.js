@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { signInDevice } from '../dev/factories/subscribers.js';
+import { DEVICE_NAME, signInDevice } from '../dev/factories/subscribers.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/contract/myanmar-time.js';
 import { completeOtp } from './support/codes.js';
 import { START_TIME, useTestServer } from './support/test-server.js';
@@ -24,7 +24,7 @@ describe('the list of devices', () => {
 
     expect(await listSessions(subscriber)).toMatchObject([
       { deviceName: 'Redmi 9A', isCurrent: false },
-      { deviceName: null, isCurrent: true },
+      { deviceName: DEVICE_NAME, isCurrent: true },
     ]);
   });
 

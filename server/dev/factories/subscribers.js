@@ -15,6 +15,8 @@ import { TOPUP_RANGE_MMK } from '../../src/modules/vouchers/vouchers.dto.js';
 import { createVoucherBatch } from '../../src/modules/vouchers/vouchers.service.js';
 import { generateDigits } from '../../src/shared/secrets.js';
 
+export const DEVICE_NAME = 'Galaxy A05';
+
 export const buildPayment = (actor) => buildInternalPayment(actor.subscriptionId, randomUUID());
 
 export async function findUnusedMsisdn(context) {
@@ -47,7 +49,7 @@ export async function createSubscriber(context, options = {}) {
   const msisdn = options.msisdn || (await findUnusedMsisdn(context));
   const activatedAt = addDays(context.clock.now(), -activeDays);
   const subscription = await provisionSubscription(context, { msisdn, activatedAt });
-  const { token } = await startSession(context, subscription, language);
+  const { token } = await startSession(context, subscription, language, DEVICE_NAME);
   const actor = { ...(await findSubscriberActor(context, token)), token };
   await updateProfile(context, actor, { name });
   await topUp(context, actor, mainMMK);

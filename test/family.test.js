@@ -1,0 +1,185 @@
+import { screen } from '@testing-library/react-native';
+import { USER, buildHome } from '../dev/fakeApi/fixtures';
+import { advanceTime, press, readStorage, setUpPhone, typeText } from './support/renderApp';
+
+const LINK = {
+  id: 'link-1',
+  msisdn: '+959650777888',
+  nickname: 'Mum',
+  verifiedAt: '2027-01-02T00:00:00Z',
+};
+const LINKED_BALANCE_MMK = 7350;
+const STALE_TIME_MS = 30_000;
+
+const phone = setUpPhone();
+
+const buildMember = ({ msisdn, nickname = null }, alerts = []) => ({ msisdn, nickname, alerts });
+
+function respondWithLinks(links) {
+  phone.api.respond('GET /linked-accounts', { items: links });
+  phone.api.respond('GET /family', {
+    items: [USER, ...links].map((person) => buildMember(person)),
+  });
+  phone.api.respond('GET /home', ({ query }) => {
+    const balance = query.msisdn === LINK.msisdn ? { mainMMK: LINKED_BALANCE_MMK } : {};
+    return buildHome({ msisdn: query.msisdn, balance, linkedAccounts: links });
+  });
+}
+
+async function switchTo(name) {
+  await press(/^Switch number/);
+  await press(name, 'radio');
+}
+
+async function openLinkForm() {
+  await phone.launch({ link: 'seinpan://linked-numbers' });
+  await press('Link a number');
+  await typeText('Phone number', '09650777888');
+  await press('Mum', 'radio');
+}
+
+beforeEach(() => respondWithLinks([LINK]));
+
+describe('the switcher', () => {
+  test("shows a linked number's balance", async () => {
+    await phone.launch();
+
+    await switchTo(/Mum/);
+
+    expect(screen.getByText('7,350')).toBeOnTheScreen();
+  });
+
+  test('makes no request of its own', async () => {
+    await phone.launch();
+
+    await press(/^Switch number/);
+
+    expect(phone.api.listRequests('GET /linked-accounts')).toEqual([]);
+  });
+
+  test('works after a restart without a connection', async () => {
+    await phone.launch();
+    await switchTo(/Mum/);
+    phone.api.disconnect('*');
+    await phone.restart();
+
+    await switchTo(/My number/);
+
+    expect(screen.getByText('12,450')).toBeOnTheScreen();
+  });
+});
+
+describe('a revoked number is erased from storage', () => {
+  beforeEach(async () => {
+    await phone.launch();
+    await switchTo(/Mum/);
+    await switchTo(/My number/);
+    expect(await readStorage()).toContain(String(LINKED_BALANCE_MMK));
+    respondWithLinks([]);
+  });
+
+  afterEach(async () => {
+    expect(await readStorage()).not.toContain(String(LINKED_BALANCE_MMK));
+  });
+
+  test('when Home no longer lists it', async () => {
+    await phone.restart();
+
+    expect(await readStorage()).not.toContain(LINK.msisdn);
+  });
+
+  test('when the family overview no longer lists it', async () => {
+    await press(/^Switch number/);
+
+    await press('Family overview');
+
+    expect(await readStorage()).not.toContain(LINK.msisdn);
+  });
+
+  test('when a request for it is refused', async () => {
+    phone.api.refuse('GET /home', 403, {
+      code: 'NUMBER_NOT_LINKED',
+      message: 'Not linked.',
+      msisdn: LINK.msisdn,
+    });
+    await advanceTime(STALE_TIME_MS);
+
+    await switchTo(/Mum/);
+
+    expect(await readStorage()).not.toContain(LINK.msisdn);
+  });
+});
+
+describe('removing a number', () => {
+  async function removeLink() {
+    await phone.launch({ link: 'seinpan://linked-numbers' });
+    await press(/Mum/);
+    await press('Remove this number');
+    await press('Remove');
+  }
+
+  test('keeps it and shows the error without a connection', async () => {
+    phone.api.disconnect('DELETE /linked-accounts/{id}');
+
+    await removeLink();
+
+    expect(screen.getByText(/We could not reach Seinpan/)).toBeOnTheScreen();
+    expect(await readStorage()).toContain(LINK.msisdn);
+  });
+
+  test('succeeds if the server has already removed it', async () => {
+    phone.api.refuse('DELETE /linked-accounts/{id}', 404, {
+      code: 'LINK_NOT_FOUND',
+      message: 'Gone.',
+    });
+
+    await removeLink();
+
+    expect(screen.getByText('The number is no longer linked')).toBeOnTheScreen();
+  });
+});
+
+describe('linking a number', () => {
+  test('is not offered at the limit', async () => {
+    phone.api.respond('GET /app-config', { linkedAccounts: { maxCount: 1 } });
+
+    await phone.launch({ link: 'seinpan://linked-numbers' });
+
+    expect(screen.queryByRole('button', { name: 'Link a number' })).toBeNull();
+  });
+
+  test('keeps the form after a refusal', async () => {
+    phone.api.refuse('POST /auth/otp/request', 409, {
+      code: 'LINK_EXISTS',
+      message: 'Already linked.',
+    });
+    await openLinkForm();
+
+    await press('Send code');
+
+    expect(screen.getByText('Already linked.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('09650777888')).toBeOnTheScreen();
+  });
+
+  test('goes on to code entry if a code was just sent', async () => {
+    phone.api.refuse('POST /auth/otp/request', 429, {
+      code: 'OTP_RESEND_TOO_SOON',
+      message: 'Wait.',
+      retryAfter: 40,
+    });
+    await openLinkForm();
+
+    await press('Send code');
+
+    expect(screen.getByLabelText('Verification code')).toBeOnTheScreen();
+  });
+});
+
+test('the family overview lists numbers with alerts first', async () => {
+  phone.api.respond('GET /family', { items: [buildMember(USER), buildMember(LINK, ['lowData'])] });
+
+  await phone.launch({ link: 'seinpan://family' });
+
+  const buttons = screen.getAllByRole('button', { name: /^Buy a pack: / });
+  expect(buttons[0]).toHaveAccessibleName('Buy a pack: Mum');
+});
