@@ -1,5 +1,4 @@
 import { formatMsisdn } from '../src/lib/contract';
-import { TEST_WALLET_PIN } from '../server/dev/factories/wallets';
 import {
   enterPin,
   getAmount,
@@ -123,13 +122,17 @@ test('the family overview marks a low balance and refills it from the wallet', a
     mainMMK: 2000,
     packIds: ['weekly-3'],
   });
-  await runAction('createWallet', { msisdn: owner.msisdn, balanceMMK: 10_000 });
+  const { walletPin } = await runAction('createWallet', {
+    msisdn: owner.msisdn,
+    balanceMMK: 10_000,
+  });
   await openApp(page, owner, { path: '/family' });
   await expect(getText(page, 'Low balance')).toBeVisible();
 
   await tap(page, 'Top up 3,000 MMK: Mum');
   await tap(page, 'Confirm');
-  await enterPin(page, TEST_WALLET_PIN);
+  await enterPin(page, walletPin);
+  await expect(getText(page, 'Payment complete')).toBeVisible();
   await tap(page, 'Back');
 
   await expect(getText(page, 'Everyone has enough balance and data')).toBeVisible();
