@@ -39,5 +39,8 @@ module.exports = defineConfig([
     files: ['*.config.js', 'dev/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ['test/**', '**/*.test.js'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
 ]);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import zxingWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 import { App } from '../src/App';
 import { MusicOutput } from './preview/MusicOutput';
+import { remeasureSlidersOnTouch } from './preview/remeasureSliders';
 import { SmsBanner } from './preview/SmsBanner';
 import { browserModules } from './preview/browserModules';
 
@@ -14,6 +15,7 @@ const apiOptions = { baseURL: getOrigin(-2) };
 
 // expo-camera's browser scanner would load this file from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(zxingWasm).uri } });
+remeasureSlidersOnTouch();
 
 function Preview() {
   return (

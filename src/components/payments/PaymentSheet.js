@@ -8,6 +8,9 @@ import { WalletPinEntry } from './WalletPinEntry';
 const TOPUP_ERROR_CODES = ['INSUFFICIENT_FUNDS', 'BALANCE_EXPIRED'];
 const PIN_ERROR_CODES = ['WALLET_PIN_INCORRECT', 'WALLET_LOCKED'];
 
+/** NaN if the request has no amount or no known balance. */
+const getBalanceAfter = ({ sourceBalanceMMK, amountMMK }) => sourceBalanceMMK - amountMMK;
+
 function Summary({ request: { title, amountMMK } }) {
   return (
     <Column align="center">
@@ -19,26 +22,41 @@ function Summary({ request: { title, amountMMK } }) {
   );
 }
 
-function Confirmation({ request, attempt, onConfirm, onClose, children }) {
+function Details({ request }) {
   const { t, formatMoney } = useFormat();
-  const { openScreen } = useOpenScreen();
-  const {
-    rows = [],
-    amountMMK,
-    sourceBalanceMMK,
-    warning,
-    confirmLabel = t('common.confirm'),
-  } = request;
-  const { error } = attempt;
-  const balanceAfterMMK = sourceBalanceMMK - amountMMK;
+  const balanceAfterMMK = getBalanceAfter(request);
   const balanceRow = balanceAfterMMK >= 0 && {
     label: t('payment.balanceAfter'),
     value: formatMoney(balanceAfterMMK),
   };
-  // The cached balance can be out of date, so a shortfall warns and the server decides.
-  const isShort = balanceAfterMMK < 0;
-  const needsTopUp =
-    request.body.paymentSource === 'main' && (isShort || TOPUP_ERROR_CODES.includes(error?.code));
+  return (
+    <Card>
+      <DetailRows rows={[...(request.rows ?? []), balanceRow]} />
+    </Card>
+  );
+}
+
+function Problem({ request, error }) {
+  const { t, formatMoney } = useFormat();
+  const shortfallMMK = -getBalanceAfter(request);
+  if (error?.isRefusal) return <ErrorNotice error={error} />;
+  if (error) return <Notice tone="danger" icon="wifi-off" message={t('payment.notSent')} />;
+  // The cached balance can be out of date, so a shortfall only warns and the server decides.
+  if (shortfallMMK > 0)
+    return (
+      <Notice
+        tone="warning"
+        message={t('payment.shortfall', { amount: formatMoney(shortfallMMK) })}
+      />
+    );
+  return request.warning ? <Notice tone="warning" message={request.warning} /> : null;
+}
+
+function Actions({ request, attempt: { error, isPending }, onConfirm, onClose }) {
+  const { t } = useFormat();
+  const { openScreen } = useOpenScreen();
+  const lacksFunds = getBalanceAfter(request) < 0 || TOPUP_ERROR_CODES.includes(error?.code);
+  const needsTopUp = request.body.paymentSource === 'main' && lacksFunds;
   const isRetry = error && error.code !== 'PRICE_CHANGED';
 
   function openTopUp() {
@@ -48,79 +66,58 @@ function Confirmation({ request, attempt, onConfirm, onClose, children }) {
 
   return (
     <>
-      <Card>
-        <DetailRows rows={[...rows, balanceRow]} />
-      </Card>
-      {children && (
-        <Column gap="md" style={{ pointerEvents: attempt.isPending ? 'none' : 'auto' }}>
-          {children}
-        </Column>
-      )}
-      {Boolean(warning) && <Notice tone="warning" message={warning} />}
-      {isShort && !error && (
-        <Notice
-          tone="warning"
-          message={t('payment.shortfall', { amount: formatMoney(-balanceAfterMMK) })}
-        />
-      )}
-      <PaymentError error={error} />
+      <Problem request={request} error={error} />
       {needsTopUp && (
-        <Button
-          label={t('common.topUp')}
-          icon="plus"
-          isDisabled={attempt.isPending}
-          onPress={openTopUp}
-        />
+        <Button label={t('common.topUp')} icon="plus" isDisabled={isPending} onPress={openTopUp} />
       )}
       <Button
         variant={needsTopUp ? 'outline' : 'primary'}
-        label={isRetry ? t('common.retry') : confirmLabel}
-        isLoading={attempt.isPending}
+        label={isRetry ? t('common.retry') : (request.confirmLabel ?? t('common.confirm'))}
+        isLoading={isPending}
         onPress={onConfirm}
       />
     </>
   );
 }
 
-function PaymentError({ error }) {
-  const { t } = useFormat();
-  if (error && !error.isRefusal)
-    return <Notice tone="danger" icon="wifi-off" message={t('payment.notSent')} />;
-  return <ErrorNotice error={error} />;
-}
-
 function OpenPaymentSheet({ payment: { draft, attempt, close }, children }) {
   const { t } = useFormat();
   const [isEnteringPin, setIsEnteringPin] = useState(false);
-  const needsPin = getSecretField(draft.request) === 'walletPin';
+  const { request } = draft;
+  const sheetProps = { isLocked: attempt.isPending, onClose: close };
 
   function submitPin(walletPin) {
     // A refusal that is not about the PIN returns to the confirmation.
-    attempt.mutate(
-      { walletPin },
-      { onError: (error) => setIsEnteringPin(PIN_ERROR_CODES.includes(error.code)) },
-    );
+    const onError = (error) => setIsEnteringPin(PIN_ERROR_CODES.includes(error.code));
+    attempt.mutate({ walletPin }, { onError });
   }
 
   function confirm() {
-    if (!needsPin) return attempt.mutate();
+    if (getSecretField(request) !== 'walletPin') return attempt.mutate();
     attempt.reset();
     setIsEnteringPin(true);
   }
 
-  return (
-    <Sheet
-      title={t(isEnteringPin ? 'payment.enterPin' : 'payment.confirmTitle')}
-      isLocked={attempt.isPending}
-      onClose={close}
-    >
-      <Summary request={draft.request} />
-      {isEnteringPin ? (
+  if (isEnteringPin) {
+    return (
+      <Sheet title={t('payment.enterPin')} {...sheetProps}>
+        <Summary request={request} />
         <WalletPinEntry attempt={attempt} onComplete={submitPin} onClose={close} />
-      ) : (
-        <Confirmation request={draft.request} attempt={attempt} onConfirm={confirm} onClose={close}>
+      </Sheet>
+    );
+  }
+
+  const actions = (
+    <Actions request={request} attempt={attempt} onConfirm={confirm} onClose={close} />
+  );
+  return (
+    <Sheet title={t('payment.confirmTitle')} footer={actions} {...sheetProps}>
+      <Summary request={request} />
+      <Details request={request} />
+      {children && (
+        <Column gap="md" style={{ pointerEvents: attempt.isPending ? 'none' : 'auto' }}>
           {children}
-        </Confirmation>
+        </Column>
       )}
     </Sheet>
   );

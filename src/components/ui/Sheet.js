@@ -13,9 +13,10 @@ const ENTRY_OFFSET = 80;
 
 /**
  * A bottom sheet that is open while it is rendered. `isLocked` keeps it open during a request.
+ * `footer` stays in view below the scrolling content.
  * With `isScrollable={false}` it takes most of the height, for a child that is a list.
  */
-export function Sheet({ title, onClose, isLocked = false, isScrollable = true, children }) {
+export function Sheet({ title, onClose, isLocked = false, isScrollable = true, footer, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -70,6 +71,7 @@ export function Sheet({ title, onClose, isLocked = false, isScrollable = true, c
               {children}
             </Column>
           )}
+          {footer && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
         <Toast />
       </KeyboardAvoidingView>
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   header: { paddingTop: spacing.md, paddingLeft: spacing.gutter, paddingRight: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
   content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.sm },
 });
