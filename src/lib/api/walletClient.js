@@ -29,7 +29,7 @@ export const resetWalletPin = (reset) => api.post('/wallet/pin-reset', reset);
 /** @returns {Promise<Wallet>} */
 export const freezeWallet = () => api.post('/wallet/freeze');
 
-export const requestUnfreezeCode = () => api.post('/wallet/unfreeze/code');
+export const requestUnfreezeCode = (walletPin) => api.post('/wallet/unfreeze/code', { walletPin });
 
 /** @returns {Promise<Wallet>} */
 export const unfreezeWallet = (secrets) => api.post('/wallet/unfreeze', secrets);

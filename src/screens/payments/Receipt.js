@@ -9,7 +9,9 @@ import { playErrorHaptic, playSuccessHaptic } from '../../lib/haptics';
 import { removePayment } from '../../lib/stores/paymentsStore';
 import { spacing, useTheme } from '../../theme';
 import { ReceiptDetails } from './ReceiptDetails';
+import { RepeatButton } from './RepeatButton';
 import { RetryButton } from './RetryButton';
+import { STATUS_APPEARANCES } from './statusAppearances';
 import { StatusHero } from './StatusHero';
 import { useShareReceipt } from './useShareReceipt';
 
@@ -23,7 +25,13 @@ export function Receipt({ transaction, payment }) {
   const { viewRef, isSharing, share } = useShareReceipt();
   const [sentRequest] = useState(payment?.request);
   const { id, status, amountMMK } = transaction;
-  const { successTitle, nextSteps } = describeTransaction(transaction, format);
+  const { successTitle, statusTexts, repeat, nextSteps } = describeTransaction(transaction, format);
+  const defaultTexts = {
+    success: { title: successTitle },
+    pending: { title: t('payment.titles.pending'), message: t('payment.inProgress') },
+    failed: { title: t('payment.titles.failed'), message: t('payment.failedMessage') },
+  };
+  const { title, message } = statusTexts?.[status] ?? defaultTexts[status];
 
   useEffect(() => {
     if (!sentRequest || status === 'pending') return;
@@ -66,14 +74,8 @@ export function Receipt({ transaction, payment }) {
           backgroundColor: colors.background,
         }}
       >
-        <StatusHero
-          key={status}
-          status={status}
-          title={status === 'success' ? successTitle : t(`payment.titles.${status}`)}
-          amountMMK={amountMMK}
-        />
-        {status === 'pending' && <Notice tone="warning" message={t('payment.inProgress')} />}
-        {status === 'failed' && <Notice tone="danger" message={t('payment.failedMessage')} />}
+        <StatusHero key={status} status={status} title={title} amountMMK={amountMMK} />
+        {message && <Notice tone={STATUS_APPEARANCES[status].tone} message={message} />}
         <ReceiptDetails transaction={transaction} hidesBalance={isSharing} />
       </View>
       {nextSteps.some(Boolean) && (
@@ -87,6 +89,7 @@ export function Receipt({ transaction, payment }) {
           ))}
         </ListGroup>
       )}
+      {status === 'success' && repeat && <RepeatButton {...repeat} />}
     </Screen>
   );
 }
