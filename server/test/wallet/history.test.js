@@ -60,3 +60,26 @@ test("a top-up of another number does not show that number's balance", async () 
 
   expect(transaction).not.toHaveProperty('mainBalanceMMK');
 });
+
+describe("a transfer's receipt", () => {
+  let recipient;
+  let path;
+
+  beforeEach(async () => {
+    recipient = await createWalletUser(server);
+    const sender = await createWalletUser(server);
+    path = `/transactions/${(await sender.sendMoney(recipient, 1000)).body.id}`;
+  });
+
+  test("opens for the recipient, without the sender's balance", async () => {
+    const response = await recipient.get(path).expect(200);
+
+    expect(response.body).not.toHaveProperty('walletBalanceMMK');
+  });
+
+  test('does not open for the holder of another wallet', async () => {
+    const stranger = await createWalletUser(server);
+
+    expect((await stranger.get(path)).status).toBe(404);
+  });
+});

@@ -40,7 +40,9 @@ export function TopUpScreen({ route, navigation }) {
   const payment = usePayment();
   const { params = {} } = route;
   const [number, setNumber] = useState(formatMsisdn(String(params.msisdn ?? activeMsisdn)));
-  const [paymentSource, setPaymentSource] = useState('voucherPin' in params ? 'voucher' : 'wallet');
+  const [paymentSource, setPaymentSource] = useState(
+    params.voucherPin === undefined ? 'wallet' : 'voucher',
+  );
   const [amountText, setAmountText] = useState('');
   const [pinText, setPinText] = useState(params.voucherPin ?? '');
   const lookup = useTopUpRecipient(number);

@@ -1,41 +1,14 @@
 import { useState } from 'react';
-import { ChipGroup, GroupedRow, QueryList, Screen, Text, getQueryItems } from '../../components/ui';
+import { DayGroupedList } from '../../components/DayGroupedList';
+import { ChipGroup, Screen } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
-import { toMyanmarDate } from '../../lib/contract';
-import { spacing } from '../../theme';
 import { EmptyHistory } from './EmptyHistory';
 import { useWalletHistory } from './useWalletHistory';
 import { WalletEntryRow } from './WalletEntryRow';
 import { WalletGate } from './WalletGate';
 
-const getDate = (entry) => entry && toMyanmarDate(entry.createdAt);
-
-function markDayBoundaries(entries) {
-  return entries.map((entry, index) => ({
-    ...entry,
-    startsDay: getDate(entry) !== getDate(entries[index - 1]),
-    endsDay: getDate(entry) !== getDate(entries[index + 1]),
-  }));
-}
-
-function HistoryItem({ entry }) {
-  const { formatDay, formatTime } = useFormat();
-  return (
-    <>
-      {entry.startsDay && (
-        <Text variant="label" role="heading" style={{ marginVertical: spacing.sm }}>
-          {formatDay(entry.createdAt)}
-        </Text>
-      )}
-      <GroupedRow isFirst={entry.startsDay} isLast={entry.endsDay}>
-        <WalletEntryRow entry={entry} timeLabel={formatTime(entry.createdAt)} />
-      </GroupedRow>
-    </>
-  );
-}
-
 function WalletHistory({ title }) {
-  const { t } = useFormat();
+  const { t, formatTime } = useFormat();
   const [filter, setFilter] = useState('all');
   const query = useWalletHistory(filter === 'all' ? undefined : filter);
   const filters = [
@@ -45,12 +18,13 @@ function WalletHistory({ title }) {
   ];
   return (
     <Screen title={title} isScrollable={false}>
-      <QueryList
+      <DayGroupedList
         query={query}
-        items={markDayBoundaries(getQueryItems(query))}
         header={<ChipGroup label={title} options={filters} value={filter} onChange={setFilter} />}
         empty={<EmptyHistory />}
-        renderItem={({ item }) => <HistoryItem entry={item} />}
+        renderRow={(entry) => (
+          <WalletEntryRow entry={entry} timeLabel={formatTime(entry.createdAt)} />
+        )}
       />
     </Screen>
   );

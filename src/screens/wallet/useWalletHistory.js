@@ -1,14 +1,12 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { CURSOR_PAGING } from '../../components/ui';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { fetchWalletHistory } from '../../lib/api/walletClient';
 import { PERSISTED } from '../../lib/queryCache';
 
 /** `direction` is `credit`, `debit`, or undefined for both. */
 export function useWalletHistory(direction) {
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['walletHistory', { direction }],
-    queryFn: ({ pageParam }) => fetchWalletHistory({ direction, cursor: pageParam }),
-    ...CURSOR_PAGING,
+    fetchPage: (cursor) => fetchWalletHistory({ direction, cursor }),
     ...PERSISTED,
   });
 }
