@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { useState } from 'react';
+import { Avatar } from '../../components/Avatar';
 import {
   Button,
   Card,
   ConfirmSheet,
-  IconBadge,
   ListGroup,
   ListRow,
   Screen,
@@ -100,7 +100,7 @@ export function AccountScreen() {
     <Screen isTab eyebrow={t('common.appName')} title={t('tabs.Account')}>
       <Card style={{ paddingVertical: spacing.xs }}>
         <ListRow
-          leading={<IconBadge icon="user" size={52} isSolid />}
+          leading={<Avatar name={profile?.name} size={52} isOwn />}
           title={profile?.name ?? t('account.myProfile')}
           subtitle={formatMsisdn(ownMsisdn)}
           onPress={() => openScreen('Profile')}

@@ -9,12 +9,13 @@ const MAX_DEVICE_NAME_LENGTH = 60;
 
 export function SignInCodeScreen({ route }) {
   const { t, formatMsisdn } = useFormat();
-  const { typedNumber, msisdn = typedNumber, resendAfterSeconds } = route.params;
+  const { typedNumber, msisdn: parsedNumber, resendAfterSeconds } = route.params;
+  const msisdn = parsedNumber ?? typedNumber;
   const deviceName = Device.modelName?.slice(0, MAX_DEVICE_NAME_LENGTH);
   return (
     <Screen title={t('otp.title')}>
       <OtpForm
-        recipientLabel={typedNumber ?? formatMsisdn(msisdn)}
+        recipientLabel={parsedNumber ? formatMsisdn(parsedNumber) : typedNumber}
         resendAfterSeconds={resendAfterSeconds}
         onVerify={async (code) => startSession(await verifyOtp({ msisdn, code, deviceName }))}
         onResend={() => requestOtp({ msisdn })}

@@ -1,29 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Logo } from '../../components/Flower';
 import { PhoneNumberField } from '../../components/PhoneNumberField';
 import { Button, Column, Notice, Row, Screen, Text } from '../../components/ui';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useFormat } from '../../hooks/useFormat';
 import { requestOtp } from '../../lib/api/authClient';
 import { LANGUAGE_OPTIONS, changeLanguage } from '../../lib/language';
 import { spacing } from '../../theme';
 
-/** A code from the last minute is still valid, so a refused resend also leads to code entry. */
-function requestSignInCode(msisdn) {
-  return requestOtp({ msisdn }).catch((error) => {
-    if (error.code !== 'OTP_RESEND_TOO_SOON') throw error;
-    return { typedNumber: msisdn, resendAfterSeconds: error.details.retryAfter };
-  });
-}
-
 export function SignInScreen({ navigation }) {
   const { t, language } = useFormat();
   const [number, setNumber] = useState('');
   const otherLanguage = LANGUAGE_OPTIONS.find(({ value }) => value !== language);
-  const request = useMutation({
-    mutationFn: () => requestSignInCode(number),
-    onSuccess: (params) => navigation.navigate('SignInCode', params),
-  });
+  const request = useCodeRequest(
+    () => requestOtp({ msisdn: number }),
+    (response) => navigation.navigate('SignInCode', { typedNumber: number, ...response }),
+  );
 
   function handleChangeText(text) {
     setNumber(text);
