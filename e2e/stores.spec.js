@@ -47,8 +47,8 @@ test.describe('with the location permission', () => {
 
 test('a marker opens its store', async ({ page }) => {
   await openStores(page);
-  await getField(page, 'Store, street or town').fill('တောင်ကြီး');
   await tap(page, 'Show map');
+  await getField(page, 'Store, street or town').fill('တောင်ကြီး');
 
   await tap(page, 'Taunggyi');
 

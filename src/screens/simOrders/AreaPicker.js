@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import {
   Column,
   Divider,
@@ -32,11 +31,10 @@ function AreaSheet({ title, areas, selectedArea, onSelect, onClose }) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <FlashList
+      <FlatList
         data={matchingAreas}
         keyExtractor={(area) => area.code}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState

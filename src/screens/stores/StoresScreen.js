@@ -130,6 +130,8 @@ export function StoresScreen() {
         />
       ) : (
         <QueryList
+          // Recycled rows would keep their old order for a screen reader.
+          key={position ? 'distance' : 'name'}
           query={query}
           items={stores}
           header={sortHeader}
