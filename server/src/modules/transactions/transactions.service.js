@@ -1,5 +1,6 @@
 import { generateCode } from '../../shared/secrets.js';
 import { canManageSubscription } from '../linked-accounts/access.service.js';
+import { isInWalletHistory } from '../wallet/wallet.service.js';
 import { toReceipt } from './transactions.dto.js';
 import { transactionErrors } from './transactions.errors.js';
 import * as repository from './transactions.repository.js';
@@ -60,13 +61,20 @@ export function findTransactionsByRef(context, ref) {
   return repository.selectTransactionsByRef(context.db, ref);
 }
 
+function isWalletParty(context, { subscriptionId }, transaction) {
+  return Boolean(subscriptionId) && isInWalletHistory(context, subscriptionId, transaction.id);
+}
+
 /** Resolves to the receipt that `actor` may see, or throws as if the transaction did not exist. */
 export async function presentTransaction(context, actor, transaction) {
   const isPayer = transaction.creatorId === (actor.subscriptionId ?? actor.apiKeyId);
   const isHolder = transaction.subscriptionId === actor.subscriptionId;
   const isManager = await canManageSubscription(context, actor, transaction.subscriptionId);
   const isVisible =
-    isPayer || isHolder || (isManager && !HOLDER_ONLY_KINDS.includes(transaction.kind));
+    isPayer ||
+    isHolder ||
+    (isManager && !HOLDER_ONLY_KINDS.includes(transaction.kind)) ||
+    (await isWalletParty(context, actor, transaction));
   if (!isVisible) throw transactionErrors.TRANSACTION_NOT_FOUND({ id: transaction.id });
   return toReceipt(transaction, { isPayer, isHolder, isManager });
 }
