@@ -6,6 +6,7 @@ import {
   getField,
   getText,
   openApp,
+  openTab,
   tap,
   tapRow,
 } from './support/app';
@@ -85,6 +86,33 @@ test('a SIM swap of the active linked number returns to the own number', async (
   await page.reload();
 
   await expect(getAmount(page, '2,000 MMK')).toBeVisible();
+});
+
+test("removal erases a linked number's cached usage", async ({ page }) => {
+  const owner = await createSubscriber();
+  const holder = await createLinkedSubscriber(owner, 'Mum', { mainMMK: 7000 });
+  await openApp(page, owner, { path: '/linked-numbers' });
+  await tapRow(page, 'Mum');
+  await tapRow(page, 'See usage');
+  await expect(getText(page, '+7,000')).toBeVisible();
+  await expect.poll(() => readStorage(page)).toContain('amountMMK\\":7000');
+  await tap(page, 'Back');
+
+  await tap(page, 'Remove this number');
+  await tap(page, 'Remove');
+
+  await expect.poll(() => readStorage(page)).not.toContain(holder.msisdn);
+});
+
+test('Top up and Packs follow the active number', async ({ page }) => {
+  const { msisdn } = await openLinkedHome(page);
+
+  await tap(page, 'Packs');
+  await expect(getText(page, `For ${formatMsisdn(msisdn)}`)).toBeVisible();
+  await openTab(page, 'Home');
+  await tap(page, 'Top up');
+
+  await expect(getField(page, 'Phone number')).toHaveValue(new RegExp(msisdn.slice(-3) + '$'));
 });
 
 test('the holder stops a manager', async ({ page }) => {

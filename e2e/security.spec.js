@@ -46,6 +46,17 @@ test("a new device's inbox entry opens the list of devices", async ({ page }) =>
   await expect(page.getByRole('button', { name: 'Sign out: Redmi 9A' })).toBeVisible();
 });
 
+test('Security leads to freezing the wallet', async ({ page }) => {
+  const subscriber = await createSubscriber();
+  await runAction('createWallet', { msisdn: subscriber.msisdn });
+  await openApp(page, subscriber, { path: '/security' });
+
+  await tapRow(page, 'Freeze wallet');
+  await tap(page, 'Freeze now');
+
+  await expect.poll(async () => (await callApi(subscriber, 'GET', '/wallet')).isFrozen).toBe(true);
+});
+
 test('a SIM swap signs the phone out', async ({ page }) => {
   const subscriber = await createSubscriber();
   await openApp(page, subscriber);

@@ -179,6 +179,6 @@ test('the family overview lists numbers with alerts first', async () => {
 
   await phone.launch({ link: 'seinpan://family' });
 
-  const buttons = screen.getAllByRole('button', { name: /^Buy a pack: / });
-  expect(buttons[0]).toHaveAccessibleName('Buy a pack: Mum');
+  const buttons = screen.getAllByRole('button', { name: /^Buy pack: / });
+  expect(buttons[0]).toHaveAccessibleName('Buy pack: Mum');
 });

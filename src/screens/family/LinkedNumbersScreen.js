@@ -1,7 +1,8 @@
 import { Avatar } from '../../components/Avatar';
-import { Button, ListGroup, ListRow, QueryView, Screen, Section, Text } from '../../components/ui';
+import { Button, ListGroup, ListRow, QueryView, Screen, Section } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { LinkCapacityCard } from './LinkCapacityCard';
 import { Managers, useManagers } from './Managers';
 import { NoLinksState } from './NoLinksState';
 import { useLinkLimits, useLinks } from './useLinks';
@@ -9,7 +10,6 @@ import { useLinkLimits, useLinks } from './useLinks';
 function LinkList({ links }) {
   const { t, formatMsisdn } = useFormat();
   const { openScreen } = useOpenScreen();
-  const { maxCount, isFull } = useLinkLimits(links.length);
   return (
     <Section title={t('family.managedByMe')}>
       <ListGroup>
@@ -23,14 +23,6 @@ function LinkList({ links }) {
           />
         ))}
       </ListGroup>
-      {Boolean(maxCount) && (
-        <Text variant="secondary">
-          {t(isFull ? 'family.linksFull' : 'family.linksUsed', {
-            linkCount: links.length,
-            maxCount,
-          })}
-        </Text>
-      )}
     </Section>
   );
 }
@@ -58,6 +50,7 @@ export function LinkedNumbersScreen({ navigation }) {
       <QueryView query={query} skeletonHeights={[136, 72]}>
         {(links) => (
           <>
+            {links.length > 0 && <LinkCapacityCard links={links} />}
             {links.length > 0 ? <LinkList links={links} /> : <NoLinksState />}
             <Managers query={managersQuery} />
           </>

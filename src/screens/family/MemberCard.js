@@ -41,13 +41,21 @@ function AllowanceMeter({ allowance: { field, tone, splitAmount }, balance }) {
   );
 }
 
-function AlertBadges({ alerts }) {
-  const { t } = useFormat();
+function AlertBadges({ alerts, balance }) {
+  const { t, formatTimeLeft } = useFormat();
+  const timeLeft = formatTimeLeft(balance.allowances.dataMB.expiresAt);
   return (
     <Row gap="xs" canWrap>
       {alerts.map((alert) => {
         const { icon, tone } = ALERT_APPEARANCES[alert];
-        return <Badge key={alert} icon={icon} tone={tone} label={t(`family.alerts.${alert}`)} />;
+        return (
+          <Badge
+            key={alert}
+            icon={icon}
+            tone={tone}
+            label={t(`family.alerts.${alert}`, { timeLeft })}
+          />
+        );
       })}
     </Row>
   );
@@ -75,7 +83,7 @@ export function MemberCard({ member, refillMMK, payment }) {
       </Touchable>
       <Row justify="space-between" canWrap>
         <Amount value={balance.mainMMK} variant="title" />
-        {alerts.length > 0 && <AlertBadges alerts={alerts} />}
+        {alerts.length > 0 && <AlertBadges alerts={alerts} balance={balance} />}
       </Row>
       <Row gap="md" align="stretch">
         {ALLOWANCES.map((allowance) => (
@@ -94,8 +102,8 @@ export function MemberCard({ member, refillMMK, payment }) {
         <Button
           isCompact
           variant={getVariant('pack')}
-          label={t('family.actions.Packs')}
-          spokenLabel={`${t('family.actions.Packs')}: ${name}`}
+          label={t('family.buyPack')}
+          spokenLabel={`${t('family.buyPack')}: ${name}`}
           onPress={() => openScreenForNumber('Packs')}
           style={{ flexGrow: 1 }}
         />

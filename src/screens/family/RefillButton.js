@@ -25,16 +25,17 @@ export function RefillButton({ msisdn, name, amountMMK, payment, ...props }) {
     });
   }
 
-  const label = canPayFromWallet
-    ? t('family.refill', { amount: formatMoney(amountMMK) })
-    : t('common.topUp');
-  return (
-    <Button
-      isCompact
-      label={label}
-      spokenLabel={`${label}: ${name}`}
-      onPress={canPayFromWallet ? startRefill : () => openScreenForNumber('TopUp')}
-      {...props}
-    />
-  );
+  const amount = formatMoney(amountMMK);
+  const action = canPayFromWallet
+    ? {
+        label: amount,
+        spokenLabel: `${t('family.refill', { amount })}: ${name}`,
+        onPress: startRefill,
+      }
+    : {
+        label: t('common.topUp'),
+        spokenLabel: `${t('common.topUp')}: ${name}`,
+        onPress: () => openScreenForNumber('TopUp'),
+      };
+  return <Button isCompact icon="plus" {...action} {...props} />;
 }
