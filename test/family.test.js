@@ -160,6 +160,16 @@ describe('linking a number', () => {
     expect(screen.getByDisplayValue('09650777888')).toBeOnTheScreen();
   });
 
+  test('succeeds on a retry whose first response was lost', async () => {
+    phone.api.refuse('POST /auth/otp/verify', 409, { code: 'LINK_EXISTS', message: 'Linked.' });
+    await openLinkForm();
+    await press('Send code');
+
+    await typeText('Verification code', '048213');
+
+    expect(screen.getByText('Mum is linked')).toBeOnTheScreen();
+  });
+
   test('goes on to code entry if a code was just sent', async () => {
     phone.api.refuse('POST /auth/otp/request', 429, {
       code: 'OTP_RESEND_TOO_SOON',

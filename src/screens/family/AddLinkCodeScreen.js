@@ -3,6 +3,7 @@ import { Screen, showToast } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { requestLinkCode, verifyLink } from '../../lib/api/linksClient';
 import { playSuccessHaptic } from '../../lib/haptics';
+import { refreshQueries } from '../../lib/queryCache';
 import { upsertCachedLink } from './linkCache';
 
 export function AddLinkCodeScreen({ route, navigation }) {
@@ -10,10 +11,16 @@ export function AddLinkCodeScreen({ route, navigation }) {
   const { typedNumber, msisdn, nickname, resendAfterSeconds } = route.params;
 
   async function verifyCode(code) {
-    const { linkedAccount } = await verifyLink({ msisdn: typedNumber, nickname, code });
-    upsertCachedLink(linkedAccount);
+    try {
+      const { linkedAccount } = await verifyLink({ msisdn: typedNumber, nickname, code });
+      upsertCachedLink(linkedAccount);
+    } catch (error) {
+      // LINK_EXISTS means that an earlier attempt succeeded and its response was lost.
+      if (error.code !== 'LINK_EXISTS') throw error;
+      refreshQueries();
+    }
     playSuccessHaptic();
-    showToast(t('family.linked', { name: linkedAccount.nickname }));
+    showToast(t('family.linked', { name: nickname }));
     navigation.pop(2);
   }
 

@@ -1,27 +1,23 @@
 import { Button } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { useWallet } from '../../hooks/useWallet';
+import { ON_NET_OPERATOR, buildTopUpRequest } from '../../lib/walletRequests';
 import { useOpenScreenForNumber } from './useOpenScreenForNumber';
 
 /** Goes straight to the confirmation if the wallet covers `amountMMK`, and otherwise to Top up. */
 export function RefillButton({ msisdn, name, amountMMK, payment, ...props }) {
-  const { t, formatMoney, formatMsisdn } = useFormat();
+  const format = useFormat();
+  const { t, formatMoney } = format;
   const wallet = useWallet().data;
   const openScreenForNumber = useOpenScreenForNumber(msisdn);
   const canPayFromWallet = wallet?.status === 'active' && wallet.balanceMMK >= amountMMK;
 
   function startRefill() {
+    const order = { msisdn, amountMMK, operator: ON_NET_OPERATOR, paymentSource: 'wallet' };
     payment.start({
-      path: '/topups',
-      body: { msisdn, amountMMK, paymentSource: 'wallet' },
+      ...buildTopUpRequest(order, format),
       title: t('family.refillTitle', { name }),
-      amountMMK,
       sourceBalanceMMK: wallet.balanceMMK,
-      rows: [
-        { label: t('payment.to'), value: formatMsisdn(msisdn) },
-        { label: t('payment.operator'), value: t('common.appName') },
-        { label: t('payment.paidWith'), value: t('payment.sources.wallet') },
-      ],
     });
   }
 

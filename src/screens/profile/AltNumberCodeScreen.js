@@ -2,6 +2,7 @@ import { OtpForm } from '../../components/OtpForm';
 import { Screen, showToast } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { requestAltNumberCode, verifyAltNumber } from '../../lib/api/profileClient';
+import { refreshQueries } from '../../lib/queryCache';
 import { updateCachedProfile } from './profileCache';
 
 export function AltNumberCodeScreen({ route, navigation }) {
@@ -9,8 +10,14 @@ export function AltNumberCodeScreen({ route, navigation }) {
   const { typedNumber, msisdn, resendAfterSeconds } = route.params;
 
   async function verifyCode(code) {
-    const { altNumber } = await verifyAltNumber(typedNumber, code);
-    updateCachedProfile(({ altNumbers }) => ({ altNumbers: [...altNumbers, altNumber] }));
+    try {
+      const { altNumber } = await verifyAltNumber(typedNumber, code);
+      updateCachedProfile(({ altNumbers }) => ({ altNumbers: [...altNumbers, altNumber] }));
+    } catch (error) {
+      // ALT_NUMBER_EXISTS means that an earlier attempt succeeded and its response was lost.
+      if (error.code !== 'ALT_NUMBER_EXISTS') throw error;
+      refreshQueries();
+    }
     showToast(t('profile.altNumberAdded'));
     navigation.popTo('Profile');
   }
