@@ -160,7 +160,7 @@ test('the family overview marks a low balance and refills it from the wallet', a
   await tap(page, 'Top up 3,000 MMK: Mum');
   await tap(page, 'Confirm');
   await enterPin(page, walletPin);
-  await expect(getText(page, 'Payment complete')).toBeVisible();
+  await expect(getText(page, 'Top-up complete')).toBeVisible();
   await tap(page, 'Back');
 
   await expect(getText(page, 'Everyone has enough balance and data')).toBeVisible();
