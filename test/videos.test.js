@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import {
+  getFirstPlayer,
+  listLoadedFiles,
+  listPlayingFiles,
+  respondWithMedia,
+} from './support/media';
+import { press, setUpPhone, settleApp } from './support/renderApp';
+
+const phone = setUpPhone();
+
+const TITLES = ['One', 'Two', 'Three', 'Four'];
+
+async function openVideos() {
+  respondWithMedia(phone.api, TITLES);
+  await phone.launch({ link: 'seinpan://videos' });
+}
+
+async function scrollToPage(pageIndex) {
+  const { width, height } = Dimensions.get('window');
+  fireEvent.scroll(screen.getByLabelText('Video feed'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: pageIndex * height },
+      contentSize: { width, height: TITLES.length * height },
+      layoutMeasurement: { width, height },
+    },
+  });
+  await settleApp();
+}
+
+test('only the visible video plays', async () => {
+  await openVideos();
+
+  await scrollToPage(1);
+
+  expect(listPlayingFiles()).toEqual(['video-Two']);
+});
+
+test('only the visible video and the next one are loaded', async () => {
+  await openVideos();
+
+  await scrollToPage(1);
+
+  expect(listLoadedFiles()).toEqual(['video-Two', 'video-Three']);
+});
+
+test('a tap pauses the video', async () => {
+  await openVideos();
+
+  await press('Pause');
+
+  expect(listPlayingFiles()).toEqual([]);
+});
+
+test('muting lasts for the next video', async () => {
+  await openVideos();
+  await press('Mute');
+
+  await scrollToPage(1);
+
+  expect(getFirstPlayer().muted).toBe(true);
+});
+
+test('a failed video plays after a retry', async () => {
+  await openVideos();
+  act(() => {
+    getFirstPlayer().pause();
+    getFirstPlayer().setStatus('error');
+  });
+
+  await press('Try again');
+
+  expect(listPlayingFiles()).toEqual(['video-One']);
+});
+
+test('leaving the feed releases its players', async () => {
+  await openVideos();
+
+  await press('Back');
+
+  expect(listLoadedFiles()).toEqual([]);
+});
+
+test('starting a video pauses the music', async () => {
+  respondWithMedia(phone.api, TITLES);
+  await phone.launch({ link: 'seinpan://music' });
+  await press('Play all');
+  await press('Back');
+
+  await press('Videos');
+
+  expect(listPlayingFiles()).toEqual(['video-One']);
+});
