@@ -1,7 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { CURSOR_PAGING } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { fetchMedia } from '../../lib/api/mediaClient';
 import { MEDIA_CATEGORIES } from '../../lib/contract';
 import { PERSISTED_CATALOG } from '../../lib/queryCache';
@@ -17,10 +16,9 @@ export function useMediaCatalog(kind, search = '') {
     category: category === ALL_CATEGORIES ? undefined : category,
     search: search || undefined,
   };
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: ['media', filter],
-    queryFn: ({ pageParam }) => fetchMedia({ ...filter, cursor: pageParam }),
-    ...CURSOR_PAGING,
+    fetchPage: (cursor) => fetchMedia({ ...filter, cursor }),
     ...(!search && PERSISTED_CATALOG),
   });
   const options = [ALL_CATEGORIES, ...MEDIA_CATEGORIES[kind]].map((value) => ({

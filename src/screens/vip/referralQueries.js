@@ -1,5 +1,5 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { CURSOR_PAGING } from '../../components/ui';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import {
   enterReferralCode,
   fetchReferralSummary,
@@ -15,12 +15,7 @@ export function useReferralSummary() {
 }
 
 export function useReferrals() {
-  return useInfiniteQuery({
-    queryKey: ['referrals'],
-    queryFn: ({ pageParam }) => fetchReferrals(pageParam),
-    ...CURSOR_PAGING,
-    ...PERSISTED,
-  });
+  return usePagedQuery({ queryKey: ['referrals'], fetchPage: fetchReferrals, ...PERSISTED });
 }
 
 export function useEnterReferralCode() {
