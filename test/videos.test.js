@@ -17,13 +17,17 @@ async function openVideos() {
   await phone.launch({ link: 'seinpan://videos' });
 }
 
+/** Jest has no layout, so the list gets its sizes from these events. */
 async function scrollToPage(pageIndex) {
-  const { width, height } = Dimensions.get('window');
-  fireEvent.scroll(screen.getByLabelText('Video feed'), {
+  const feed = screen.getByLabelText('Video feed');
+  const layout = Dimensions.get('window');
+  fireEvent(feed, 'layout', { nativeEvent: { layout } });
+  fireEvent(feed, 'contentSizeChange', layout.width, TITLES.length * layout.height);
+  fireEvent.scroll(feed, {
     nativeEvent: {
-      contentOffset: { x: 0, y: pageIndex * height },
-      contentSize: { width, height: TITLES.length * height },
-      layoutMeasurement: { width, height },
+      contentOffset: { x: 0, y: pageIndex * layout.height },
+      contentSize: { width: layout.width, height: TITLES.length * layout.height },
+      layoutMeasurement: layout,
     },
   });
   await settleApp();
