@@ -74,6 +74,16 @@ test('a track keeps playing in the mini player above the tabs', async ({ page })
   await expectPlaying(page, ['flame-tree.m4a'], 2);
 });
 
+test('another track plays after the music was stopped', async ({ page }) => {
+  await playFirstTrack(page);
+  await tap(page, 'Stop music');
+  await expectPlaying(page, []);
+
+  await tapRow(page, 'Slow Orbit');
+
+  await expectPlaying(page, ['slow-orbit.m4a']);
+});
+
 test('a seek to the end of a track leads to the next one', async ({ page }) => {
   await openPlayer(page);
   const slider = page.getByRole('slider', { name: 'Position in the song' });

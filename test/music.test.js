@@ -79,6 +79,17 @@ test('the next track starts when one ends', async () => {
   expect(listPlayingFiles()).toEqual(['track-Two']);
 });
 
+test('the next track starts although the player reports its stop after the end', async () => {
+  await startPlaying();
+
+  await updatePlayer((player) => {
+    player.emit('playToEnd');
+    player.setPlaying(false);
+  });
+
+  expect(listPlayingFiles()).toEqual(['track-Two']);
+});
+
 test.each([
   ['off', [], []],
   ['all', ['Repeat: off'], ['track-One']],

@@ -24,9 +24,12 @@ async function openPlayer(page, t) {
 
 captureScreen('videos', { path: '/videos', states: ['loading', 'error'] });
 
-captureScreen('videos-light-picture', {
+captureScreen('videos-paused', {
   path: '/videos',
-  act: (page, t) => page.getByRole('radio', { name: t('media.categories.music') }).click(),
+  async act(page, t) {
+    await page.getByRole('radio', { name: t('media.categories.diy') }).click();
+    await tap(page, t('media.pause'));
+  },
 });
 
 captureScreen('videos-buffering', { path: '/videos', arrange: arrangeRoute('**/*.mp4', () => {}) });

@@ -10,10 +10,15 @@ import { TrackRow } from './TrackRow';
 
 /** Subscribes to the position alone, so that the rest of the bar does not render with it. */
 function PositionLine({ durationSec }) {
+  const { colors } = useTheme();
   const percent = useMusicStore(({ positionSec }) =>
     Math.min(100, Math.round((100 * positionSec) / durationSec)),
   );
-  return <View style={[styles.positionLine, { width: `${percent}%` }]} />;
+  return (
+    <View style={[styles.positionTrack, { backgroundColor: colors.border }]}>
+      <View style={[styles.positionFill, { width: `${percent}%` }]} />
+    </View>
+  );
 }
 
 export function NowPlayingBar() {
@@ -49,11 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  positionLine: {
-    position: 'absolute',
-    left: 0,
-    bottom: 0,
-    height: 2,
-    backgroundColor: brand.orange,
-  },
+  positionTrack: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: 0 },
+  positionFill: { height: 2, backgroundColor: brand.orange },
 });

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Column, EmptyState, ListRow, Notice, Screen, Text } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
@@ -75,6 +75,9 @@ export function NowPlayingScreen({ navigation }) {
   const { t } = useFormat();
   const queue = useMusicStore((state) => state.queue);
   const browseMusic = () => navigation.popTo('Music');
+
+  // The default back gesture of iOS starts far enough from the edge to take over the seek thumb.
+  useEffect(() => navigation.setOptions({ gestureResponseDistance: spacing.gutter }), [navigation]);
 
   return (
     <DarkScene>

@@ -2,17 +2,16 @@ import { ActivityIndicator } from 'react-native';
 import { Icon, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { brand, radius } from '../../../theme';
+import { TransportIcon } from '../TransportIcon';
 import { pauseMusic, resumeMusic } from './musicPlayer';
 import { useMusicStore } from './musicStore';
 
-const ICON_SIZE_RATIO = 0.42;
-// The play triangle looks centred only when it is right of the centre.
-const PLAY_ICON_OFFSET_RATIO = 0.06;
+const ICON_SIZE_RATIO = 0.44;
 
 const ACTIONS = {
-  retry: { icon: 'refresh-cw', labelKey: 'common.retry', onPress: resumeMusic },
-  play: { icon: 'play', labelKey: 'media.play', onPress: resumeMusic },
-  pause: { icon: 'pause', labelKey: 'media.pause', onPress: pauseMusic },
+  retry: { IconSet: Icon, icon: 'refresh-cw', labelKey: 'common.retry', onPress: resumeMusic },
+  play: { IconSet: TransportIcon, icon: 'play', labelKey: 'media.play', onPress: resumeMusic },
+  pause: { IconSet: TransportIcon, icon: 'pause', labelKey: 'media.pause', onPress: pauseMusic },
 };
 
 function selectAction({ status, isPaused }) {
@@ -29,7 +28,6 @@ export function PlayButton({ size }) {
     height: size,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingLeft: action === ACTIONS.play ? size * PLAY_ICON_OFFSET_RATIO : 0,
     borderRadius: radius.pill,
     backgroundColor: brand.orange,
   };
@@ -43,7 +41,11 @@ export function PlayButton({ size }) {
       {isBuffering ? (
         <ActivityIndicator color={brand.ink} aria-hidden />
       ) : (
-        <Icon name={action.icon} size={Math.round(size * ICON_SIZE_RATIO)} color={brand.ink} />
+        <action.IconSet
+          name={action.icon}
+          size={Math.round(size * ICON_SIZE_RATIO)}
+          color={brand.ink}
+        />
       )}
     </Touchable>
   );

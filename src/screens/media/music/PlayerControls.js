@@ -1,18 +1,29 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, Text } from '../../../components/ui';
+import { IconButton, Row, Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
-import { getTint } from '../../../theme';
+import { getTint, useTheme } from '../../../theme';
+import { TransportIcon } from '../TransportIcon';
 import { cycleRepeatMode, playNextTrack, playPreviousTrack, toggleShuffle } from './musicPlayer';
 import { useMusicStore } from './musicStore';
 import { PlayButton } from './PlayButton';
 
 const PLAY_BUTTON_SIZE = 72;
-const SKIP_ICON_SIZE = 28;
+const SKIP_ICON_SIZE = 32;
 const REPEAT_ONE_MARK = '1';
 
 function ModeButton({ isOn, ...props }) {
   return (
     <IconButton tone={isOn ? 'primary' : 'secondary'} style={isOn && styles.modeOn} {...props} />
+  );
+}
+
+function SkipButton({ direction, onPress }) {
+  const { t } = useFormat();
+  const { colors } = useTheme();
+  return (
+    <Touchable label={t(`media.${direction}`)} onPress={onPress} style={styles.skipButton}>
+      <TransportIcon name={direction} size={SKIP_ICON_SIZE} color={colors.text} />
+    </Touchable>
   );
 }
 
@@ -28,19 +39,9 @@ export function PlayerControls() {
         isOn={isShuffled}
         onPress={toggleShuffle}
       />
-      <IconButton
-        icon="skip-back"
-        size={SKIP_ICON_SIZE}
-        label={t('media.previous')}
-        onPress={playPreviousTrack}
-      />
+      <SkipButton direction="previous" onPress={playPreviousTrack} />
       <PlayButton size={PLAY_BUTTON_SIZE} />
-      <IconButton
-        icon="skip-forward"
-        size={SKIP_ICON_SIZE}
-        label={t('media.next')}
-        onPress={playNextTrack}
-      />
+      <SkipButton direction="next" onPress={playNextTrack} />
       <View>
         <ModeButton
           icon="repeat"
@@ -59,6 +60,7 @@ export function PlayerControls() {
 }
 
 const styles = StyleSheet.create({
+  skipButton: { alignItems: 'center', justifyContent: 'center' },
   modeOn: { backgroundColor: getTint('primary') },
   repeatOneMark: { position: 'absolute', top: 1, right: 5, pointerEvents: 'none' },
 });

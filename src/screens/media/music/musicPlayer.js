@@ -18,6 +18,8 @@ const NEXT_REPEAT_MODES = { off: 'all', all: 'one', one: 'off' };
 
 const { getState, setState } = useMusicStore;
 
+let pendingReplacementCount = 0;
+
 function buildSource(track) {
   const { localize } = createFormatter(i18n.t, i18n.language);
   const metadata = {
@@ -58,8 +60,9 @@ function createPlayer(source) {
       if (getState().status === 'readyToPlay') setState({ positionSec: currentTime });
     },
     playingChange({ isPlaying }) {
-      // The lock screen and phone calls pause too. A stop to buffer is not a pause.
-      if (isPlaying || player.status === 'readyToPlay') setState({ isPaused: !isPlaying });
+      // The lock screen and phone calls pause too. A stop to buffer or to change tracks is no pause.
+      const isWaiting = player.status !== 'readyToPlay' || pendingReplacementCount > 0;
+      if (isPlaying || !isWaiting) setState({ isPaused: !isPlaying });
     },
   };
   for (const [eventName, listener] of Object.entries(listeners)) {
@@ -72,11 +75,14 @@ function createPlayer(source) {
 async function replaceTrack(player, track, positionSec) {
   const isStillCurrent = () =>
     getState().player === player && getState().queue.currentId === track.id;
+  pendingReplacementCount += 1;
   try {
     await player.replaceAsync(buildSource(track));
   } catch {
     if (isStillCurrent()) setState({ status: 'error' });
     return;
+  } finally {
+    pendingReplacementCount -= 1;
   }
   if (!isStillCurrent()) return;
   if (positionSec > 0) player.currentTime = positionSec;

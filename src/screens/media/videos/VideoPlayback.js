@@ -2,12 +2,13 @@ import { useEvent, useEventListener } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Column, EmptyState, Icon, Touchable } from '../../../components/ui';
+import { Column, EmptyState, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { toApiUrl } from '../../../lib/api/apiClient';
 import { brand, radius, withOpacity } from '../../../theme';
 import { Artwork } from '../Artwork';
 import { pauseMusic } from '../music/musicPlayer';
+import { TransportIcon } from '../TransportIcon';
 
 export const TIME_UPDATE_INTERVAL_MS = 250;
 
@@ -50,9 +51,7 @@ function PlaybackToggle({ player, isLoading }) {
           {isLoading ? (
             <ActivityIndicator size="large" color={brand.white} aria-hidden />
           ) : (
-            <View style={styles.playIcon}>
-              <Icon name="play" size={34} color={brand.white} />
-            </View>
+            <TransportIcon name="play" size={36} color={brand.white} />
           )}
         </View>
       )}
@@ -116,5 +115,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: withOpacity(brand.ink, 0.55),
   },
-  playIcon: { marginLeft: 5 },
 });

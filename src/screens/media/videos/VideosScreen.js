@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ChipGroup,
@@ -18,14 +18,16 @@ import { ALL_CATEGORIES, useMediaCatalog } from '../useMediaCatalog';
 import { VideoFeed } from './VideoFeed';
 
 const HEADER_SHADES = [
-  withOpacity(brand.ink, 0.85),
-  withOpacity(brand.ink, 0.72),
+  withOpacity(brand.ink, 0.9),
+  withOpacity(brand.ink, 0.82),
   withOpacity(brand.ink, 0),
 ];
+const SKELETON_HEIGHT_RATIO = 0.66;
 const HEADER_SHADE_STOPS = [0, 0.62, 1];
 
 function FeedPlaceholder({ query, categoryTabs }) {
   const { t } = useFormat();
+  const { height } = useWindowDimensions();
   const action =
     categoryTabs.value === ALL_CATEGORIES
       ? { label: t('media.refresh'), onPress: query.refetch }
@@ -33,7 +35,10 @@ function FeedPlaceholder({ query, categoryTabs }) {
   return (
     <Column isFlexible justify="center" style={styles.placeholder}>
       {query.data === undefined ? (
-        <QueryPlaceholder query={query} skeletonHeights={[400, 24, 16]} />
+        <QueryPlaceholder
+          query={query}
+          skeletonHeights={[height * SKELETON_HEIGHT_RATIO, 24, 16]}
+        />
       ) : (
         <EmptyState
           icon="video"
