@@ -57,6 +57,14 @@ describe('My usage', () => {
     expect(screen.getByRole('button', { name: 'Top up' })).toBeOnTheScreen();
   });
 
+  test('a metric without usage has a message instead of bars', async () => {
+    phone.api.respond('GET /usage', { items: [{ date: '2026-03-01' }] });
+
+    await phone.launch({ link: 'seinpan://usage' });
+
+    expect(screen.getByText('Nothing on these days')).toBeOnTheScreen();
+  });
+
   test('one retry reloads both the chart and the history', async () => {
     phone.api.fail('*');
     await openUsage([TOPUP]);

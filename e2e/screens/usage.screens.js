@@ -16,6 +16,18 @@ async function createBorrower() {
   return subscriber;
 }
 
+/** Creates two read entries and two unread ones. */
+async function createSubscriberWithEntries() {
+  const subscriber = await createSubscriber({ mainMMK: 1500, packIds: ['weekly-3'] });
+  const { msisdn } = subscriber;
+  await runAction('signInDevice', { msisdn, deviceName: 'Redmi 9A' });
+  await runAction('reportUsage', { msisdn, dataMB: 2800 });
+  await callApi(subscriber, 'POST', '/inbox/read', { lastEntryId: Number.MAX_SAFE_INTEGER });
+  await runAction('createWallet', { msisdn, balanceMMK: 50_000 });
+  await runAction('reportUsage', { msisdn, dataMB: 200 });
+  return subscriber;
+}
+
 /** Makes the seeded linked number the active one, as a choice in the switcher does. */
 async function activateLinkedNumber(page) {
   const { msisdn } = await getTestLogin('family');
@@ -95,11 +107,7 @@ captureScreen('credit-home-card', { arrange: createBorrower });
 
 captureScreen('inbox', {
   path: '/inbox',
-  // The seeded inbox stays unread for the other scenes.
-  async arrange(page) {
-    await page.route('**/inbox/read', (route) => route.fulfill({ status: 204 }));
-    return getTestLogin('family');
-  },
+  arrange: createSubscriberWithEntries,
   states: ['loading', 'error', 'offline'],
 });
 

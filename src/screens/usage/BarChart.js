@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
-import { Text } from '../../components/ui';
+import { Icon, Text } from '../../components/ui';
 import { useAnimatedFraction } from '../../components/ui/useAnimatedFraction';
 import { getFillColor, radius, spacing, useTheme, withOpacity } from '../../theme';
 
@@ -34,7 +34,7 @@ function Bars({ values, average, selectedIndex, tone }) {
   const { colors } = useTheme();
   const progress = useAnimatedFraction(1);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: progress.get() }] }));
-  const maxValue = Math.max(1, ...values);
+  const maxValue = Math.max(...values);
   const toHeight = (value) => Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
   const averageY = PLOT_HEIGHT - toHeight(average);
 
@@ -56,26 +56,26 @@ function Bars({ values, average, selectedIndex, tone }) {
           />
         ))}
       </Animated.View>
-      {average > 0 && (
-        <Svg width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
-          <Line
-            x1={0}
-            x2="100%"
-            y1={averageY}
-            y2={averageY}
-            stroke={colors.secondary}
-            strokeOpacity={0.6}
-            strokeDasharray="4 4"
-          />
-        </Svg>
-      )}
+
+      <Svg width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+        <Line
+          x1={0}
+          x2="100%"
+          y1={averageY}
+          y2={averageY}
+          stroke={colors.secondary}
+          strokeOpacity={0.6}
+          strokeDasharray="4 4"
+        />
+      </Svg>
     </View>
   );
 }
 
 /**
- * One bar for each of `values`. A bar is narrower than a finger, so the whole chart is one slider:
- * a tap, a drag or a screen reader's swipe selects a bar. `describeBar(index)` gives its text.
+ * One bar for each of `values`, of which at least one is positive. A bar is narrower than a finger,
+ * so the whole chart is one slider: a tap, a drag or a screen reader's swipe selects a bar.
+ * `describeBar(index)` gives its text.
  */
 export function BarChart({ label, values, average, tone, selectedIndex, onSelect, describeBar }) {
   const [width, setWidth] = useState(1);
@@ -120,6 +120,18 @@ export function BarChart({ label, values, average, tone, selectedIndex, onSelect
   );
 }
 
+export function EmptyChart({ message }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.emptyChart, { borderColor: colors.outline }]}>
+      <Icon name="bar-chart-2" size={26} tone="secondary" />
+      <Text variant="secondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   tooltipRow: { flexDirection: 'row', marginBottom: spacing.sm },
   tooltip: {
@@ -133,6 +145,13 @@ const styles = StyleSheet.create({
     gap: 3,
     height: PLOT_HEIGHT,
     transformOrigin: 'bottom',
+  },
+  emptyChart: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: PLOT_HEIGHT,
+    borderBottomWidth: 1,
   },
   bar: { flex: 1, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
 });

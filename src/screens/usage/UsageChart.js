@@ -11,7 +11,7 @@ import {
 } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { parseMyanmarDate } from '../../lib/contract';
-import { BarChart } from './BarChart';
+import { BarChart, EmptyChart } from './BarChart';
 import { METRICS, SPEND_METRIC, sumDays } from './metrics';
 
 function SpendBreakdown({ days }) {
@@ -64,15 +64,19 @@ export function UsageChart({ days }) {
             <Text variant="rowTitle">{formatAmount(Math.round(average))}</Text>
           </Column>
         </Row>
-        <BarChart
-          label={t('usage.chartLabel', { metric: t(metric.labelKey) })}
-          values={values}
-          average={average}
-          tone={metric.tone}
-          selectedIndex={selectedIndex}
-          onSelect={setSelectedIndex}
-          describeBar={(index) => `${formatDayAt(index)} · ${formatAmount(values[index])}`}
-        />
+        {total === 0 ? (
+          <EmptyChart message={t('usage.noUsage')} />
+        ) : (
+          <BarChart
+            label={t('usage.chartLabel', { metric: t(metric.labelKey) })}
+            values={values}
+            average={average}
+            tone={metric.tone}
+            selectedIndex={selectedIndex}
+            onSelect={setSelectedIndex}
+            describeBar={(index) => `${formatDayAt(index)} · ${formatAmount(values[index])}`}
+          />
+        )}
         <Row justify="space-between">
           <Text variant="secondary">{formatDayAt(0)}</Text>
           <Text variant="secondary">{formatDayAt(-1)}</Text>
