@@ -41,11 +41,11 @@ function EmptyHistory({ isFiltered, onClearFilter }) {
   );
 }
 
-/** A payment for another number names it, and has no sign, since it left this balance alone. */
+/** A pack for another number names it, as a top-up's own description does. */
 function HistoryRow({ transaction, listedMsisdn }) {
   const { t, formatMsisdn } = useFormat();
-  const { msisdn, mainChangeMMK } = transaction;
-  const isForOtherNumber = Boolean(msisdn) && msisdn !== listedMsisdn;
+  const { kind, msisdn, mainChangeMMK } = transaction;
+  const isForOtherNumber = kind === 'pack' && msisdn !== listedMsisdn;
   const recipientLabel = isForOtherNumber
     ? t('usage.forNumber', { number: formatMsisdn(msisdn) })
     : undefined;
