@@ -24,7 +24,9 @@ function buildSelection({ pack, offer }) {
 export function buildPackRequest(order, { msisdn, operator, sourceBalanceMMK }, format) {
   const { t, localize, formatMsisdn, formatContents, formatDays } = format;
   const { pack, priceMMK, paymentSource, autoRenew } = order;
-  const validity = formatDays(pack.validityDays);
+  const validity = autoRenew
+    ? t('packs.renewsEvery', { count: pack.validityDays })
+    : formatDays(pack.validityDays);
   return {
     path: PURCHASE_PATH,
     body: {
@@ -41,10 +43,7 @@ export function buildPackRequest(order, { msisdn, operator, sourceBalanceMMK }, 
       { label: t('payment.to'), value: formatMsisdn(msisdn) },
       operator && { label: t('payment.operator'), value: operator },
       { label: t('packs.contents'), value: formatContents(pack) },
-      {
-        label: t('packs.validity'),
-        value: autoRenew ? t('packs.renewsEvery', { validity }) : validity,
-      },
+      { label: t('packs.validity'), value: validity },
       { label: t('payment.paidWith'), value: t(`payment.sources.${paymentSource}`) },
     ].filter(Boolean),
   };

@@ -61,7 +61,7 @@ function OfferHero({ offer: { pack, priceMMK, expiresAt } }) {
 }
 
 function OfferDetails({ offer, msisdn }) {
-  const { t, localize, formatDateTime, formatDays, formatMoney, formatMsisdn } = useFormat();
+  const { t, localize, formatDate, formatDays, formatMoney, formatMsisdn } = useFormat();
   const { pack, priceMMK, expiresAt } = offer;
   const rows = [
     { label: t('packs.pack'), value: localize(pack) },
@@ -71,7 +71,8 @@ function OfferDetails({ offer, msisdn }) {
       value: formatMoney(pack.priceMMK - priceMMK),
       tone: 'success',
     },
-    { label: t('packs.offers.endsAt'), value: formatDateTime(expiresAt) },
+    // An offer ends at midnight, which already belongs to the next day.
+    { label: t('packs.offers.lastDay'), value: formatDate(Date.parse(expiresAt) - 1) },
   ];
   return (
     <>

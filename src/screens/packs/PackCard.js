@@ -73,7 +73,7 @@ export function PackCard({ pack, offer, highlight, onBuy }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   // The price moves below a description that would be narrower than this basis.
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 118 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   pill: {
     minHeight: 38,
     justifyContent: 'center',

@@ -28,8 +28,8 @@ export function PackTile({ pack }) {
 
 const styles = StyleSheet.create({
   tile: {
-    width: 62,
-    minHeight: 62,
+    width: 56,
+    minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,

@@ -43,7 +43,7 @@ function SkippedRenewal({ renewal: { renewsAt, skipReason }, onCancel }) {
 }
 
 export function RenewalCard({ renewal, onCancel }) {
-  const { t, localize, formatContents, formatDays } = useFormat();
+  const { t, localize, formatContents } = useFormat();
   const { pack, skipReason } = renewal;
   const Status = skipReason ? SkippedRenewal : ActiveRenewal;
   return (
@@ -56,7 +56,7 @@ export function RenewalCard({ renewal, onCancel }) {
           <Text variant="secondary" tone={skipReason ? 'secondary' : 'success'}>
             {skipReason
               ? t('packs.renewals.off')
-              : t('packs.renewsEvery', { validity: formatDays(pack.validityDays) })}
+              : t('packs.renewsEvery', { count: pack.validityDays })}
           </Text>
         </Column>
       </Row>

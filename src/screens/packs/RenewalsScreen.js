@@ -29,19 +29,20 @@ async function ensureCancelled(renewalId) {
 
 function CancelSheet({ renewal, onClose }) {
   const { t, localize } = useFormat();
-  const texts = `packs.renewals.${renewal.skipReason ? 'removal' : 'cancellation'}`;
+  const keyPrefix = `packs.renewals.${renewal.skipReason ? 'removal' : 'cancellation'}`;
   const mutation = useMutation({
     mutationFn: () => ensureCancelled(renewal.id),
     onSuccess() {
       onClose();
-      showToast(t(`${texts}.done`));
+      showToast(t(`${keyPrefix}.done`));
     },
   });
   return (
     <ConfirmSheet
-      title={t(`${texts}.title`)}
-      message={t(`${texts}.message`, { name: localize(renewal.pack) })}
-      confirmLabel={t(`${texts}.confirm`)}
+      title={t(`${keyPrefix}.title`)}
+      message={t(`${keyPrefix}.message`, { name: localize(renewal.pack) })}
+      confirmLabel={t(`${keyPrefix}.confirm`)}
+      cancelLabel={t(`${keyPrefix}.keep`)}
       mutation={mutation}
       onConfirm={mutation.mutate}
       onClose={onClose}

@@ -1,7 +1,7 @@
 import { buildOfferChip, LINKS } from './chips.js';
 import { describeData, describeMoney } from './phrases.texts.js';
 
-export const UNTRIED_FEATURES = { en: 'Have you tried these?', my: 'ဒါတွေ စမ်းကြည့်ပြီးပြီလား။' };
+export const UNTRIED_FEATURES = { en: 'Also worth a try:', my: 'စမ်းကြည့်သင့်သည်များ' };
 
 export const SPIN_CARD = {
   type: 'wheel',

@@ -10,7 +10,7 @@ function buildRepeat({ subtype, pack, msisdn, operator, paymentSource }, format)
   };
 }
 
-function listNextSteps({ unlockedGemLevel, renewsAt }, { t, formatDateTime }) {
+function listNextSteps({ unlockedGemLevel, renewsAt }, { t, formatShortDate }) {
   return [
     unlockedGemLevel && {
       icon: 'target',
@@ -22,7 +22,7 @@ function listNextSteps({ unlockedGemLevel, renewsAt }, { t, formatDateTime }) {
     renewsAt && {
       icon: 'repeat',
       title: t('packs.renewals.title'),
-      subtitle: formatDateTime(renewsAt),
+      subtitle: t('packs.renewsOn', { date: formatShortDate(renewsAt) }),
       screen: 'Renewals',
     },
   ];
