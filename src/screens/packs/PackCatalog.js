@@ -63,9 +63,13 @@ export function PackCatalog({ operator, bestFit, offers = [], header, onBuy }) {
         value={filter}
         onChange={setFilter}
       />
-      {filter === 'all' && header}
       <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
-        {renderPacks}
+        {(catalog) => (
+          <>
+            {filter === 'all' && header}
+            {renderPacks(catalog)}
+          </>
+        )}
       </QueryView>
     </>
   );

@@ -34,9 +34,20 @@ function SkippedRenewal({ renewal: { renewsAt, skipReason }, onCancel }) {
   return (
     <>
       <Notice tone="warning" message={message} />
-      <Row justify="flex-end" canWrap>
-        <Button isCompact variant="outline" label={t('common.remove')} onPress={onCancel} />
-        <Button isCompact label={t('packs.browse')} onPress={() => openScreen('Packs')} />
+      <Row canWrap>
+        <Button
+          isCompact
+          variant="outline"
+          label={t('common.remove')}
+          onPress={onCancel}
+          style={{ flexGrow: 1 }}
+        />
+        <Button
+          isCompact
+          label={t('packs.browse')}
+          onPress={() => openScreen('Packs')}
+          style={{ flexGrow: 1 }}
+        />
       </Row>
     </>
   );
