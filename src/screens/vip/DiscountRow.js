@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Column, Icon, IconBadge, Row, Text, Touchable } from '../../components/ui';
+import { Column, IconBadge, Row, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { CATEGORY_APPEARANCES } from './appearances';
@@ -20,7 +20,6 @@ export function DiscountRow({ discount, subtitle, badge, onPress }) {
           {badge}
         </Row>
       </Column>
-      <Icon name="chevron-right" size={18} tone="secondary" />
     </Touchable>
   );
 }

@@ -14,14 +14,22 @@ function RewardBadge({ reward: { claim, isUnlocked, tierRequired } }) {
   return <Badge label={label} icon="lock" tone="secondary" />;
 }
 
+/** The largest discounts that can be claimed come first, then locked ones from the nearest tier. */
+function sortRewards(rewards, tiers) {
+  const unlockedRewards = rewards
+    .filter((reward) => reward.isUnlocked)
+    .sort((left, right) => right.discountPercent - left.discountPercent);
+  const lockedRewards = tiers.flatMap(({ tier }) =>
+    rewards.filter((reward) => !reward.isUnlocked && reward.tierRequired === tier),
+  );
+  return [...unlockedRewards, ...lockedRewards];
+}
+
 export function PartnerRewards({ status, rewards }) {
   const { t, localize } = useFormat();
   const { openScreen } = useOpenScreen();
   const [openRewardId, setOpenRewardId] = useState(null);
   const openReward = rewards.find((reward) => reward.id === openRewardId);
-  const rewardsByTier = status.tiers.flatMap(({ tier }) =>
-    rewards.filter((reward) => reward.tierRequired === tier),
-  );
 
   return (
     <Section
@@ -37,7 +45,7 @@ export function PartnerRewards({ status, rewards }) {
         />
       ) : (
         <ListGroup>
-          {rewardsByTier.map((reward) => (
+          {sortRewards(rewards, status.tiers).map((reward) => (
             <DiscountRow
               key={reward.id}
               discount={reward.claim ?? reward}
