@@ -1,1 +1,4 @@
-export const gemHuntRoutes = {};
+export const gemHuntRoutes = {
+  GemHunt: () => require('./GemHuntScreen').GemHuntScreen,
+  GemLevel: () => require('./GemLevelScreen').GemLevelScreen,
+};

@@ -1,4 +1,5 @@
-import { parseMyanmarDate, toMyanmarDate } from '../../contract/myanmar-time.js';
+import { toMyanmarMonth } from '../../contract/myanmar-month.js';
+import { parseMyanmarDate } from '../../contract/myanmar-time.js';
 
 export const PRIZE_RULES = {
   poolMB: 1_000_000,
@@ -8,7 +9,7 @@ export const PRIZE_RULES = {
 };
 
 /** A campaign is a calendar month in Myanmar, and its id is `YYYY-MM`. */
-export const getCampaignId = (time) => toMyanmarDate(time).slice(0, 7);
+export const getCampaignId = toMyanmarMonth;
 
 export function shiftCampaignId(campaignId, monthCount) {
   const firstDay = new Date(`${campaignId}-01`);

@@ -12,8 +12,8 @@ export const MOTIFS = [
 ];
 
 export const START_TIME_MS = 60_000;
-export const BOARD_BONUS_MS = 20_000;
 
+const BOARD_BONUS_MS = 20_000;
 const MATCH_POINTS = 10;
 const STREAK_POINTS = 5;
 const MAX_STREAK_POINTS = 20;
@@ -72,3 +72,10 @@ export function flipCard(previousGame, cardIndex) {
     streak: game.streak + 1,
   };
 }
+
+export function subtractTime(remainingMs, deltaMs) {
+  'worklet';
+  return Math.max(0, remainingMs - deltaMs);
+}
+
+export const addBoardBonus = (remainingMs) => Math.min(START_TIME_MS, remainingMs + BOARD_BONUS_MS);
