@@ -3,8 +3,6 @@ import { findGems, unlockGemLevels } from '../dev/factories/games.js';
 import { chooseDig } from '../dev/gem-solver.js';
 import { countSteps, listCandidateCells } from '../src/contract/gem-grid.js';
 import { LEVELS } from '../src/modules/gem-hunt/levels.js';
-import { findTransaction } from '../src/modules/transactions/transactions.service.js';
-import { revokeLevel } from '../src/modules/gem-hunt/progress.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { buildPackOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -70,9 +68,9 @@ describe('a pack purchase', () => {
     const player = await createPlayer({ mainMMK: 5000 });
     const { body: receipt } = await player.buyPack();
     await findGems(server.context, player, 2);
+    const admin = await server.createStaffClient('admin');
 
-    const transaction = await findTransaction(server.context, receipt.id);
-    await revokeLevel(server.context, { transaction });
+    await admin.post(`/admin/transactions/${receipt.id}/reversal`, { reason: 'Wrong pack' });
 
     expect(await player.getHunt()).toMatchObject({ unlockedLevels: 1, gemsFound: 1 });
   });
