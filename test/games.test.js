@@ -12,8 +12,8 @@ const PRIZE = { id: 'data-20', dataMB: 20, voiceMin: 0, validityDays: 3 };
 const ATTEMPT = { id: 'attempt-1', ...LEVELS[0], status: 'active', digs: [] };
 const PLAY = { id: 'play-1', gameId: 'pairs', costCoins: 10 };
 
-async function openRewards({ coinBalance = 50 } = {}) {
-  const game = { id: 'pairs', pointsPerCoin: 20, maxRewardCoins: 15, costCoins: 10 };
+async function openRewards({ coinBalance = 50, costCoins = 10 } = {}) {
+  const game = { id: 'pairs', pointsPerCoin: 20, maxRewardCoins: 15, costCoins };
   const hunt = { levels: LEVELS, level: 1, unlockedLevels: 1, endsAt: '2027-01-31T17:30:00Z' };
   phone.api.respond('GET /games/gem-hunt', hunt);
   phone.api.respond('GET /games/wheel', {
@@ -121,6 +121,18 @@ describe('an arcade game', () => {
     await settleApp();
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
+
+  test('never offers the next play at the cost of the finished one', async () => {
+    await openRewards({ costCoins: 0 });
+    await press(/Pairs/);
+    await press('Play for free');
+    phone.api.disconnect('GET /games/arcade');
+
+    await press('Pause');
+    await press('End game');
+
+    expect(screen.getByRole('button', { name: 'Play for 10 coins' })).toBeOnTheScreen();
   });
 
   test('keeps a score that could not be saved, and saves it on request', async () => {

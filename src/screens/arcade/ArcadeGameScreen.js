@@ -59,7 +59,11 @@ export function ArcadeGameScreen({ route }) {
   const shared = { frame, arcade, game };
   if (activePlayId) return <GameRound {...shared} onEnd={endRound} />;
 
-  const playButton = <PlayButton game={game} opening={opening} />;
+  // Until the refetch after a settlement arrives, the cached cost is that of the finished play.
+  const isCostStale =
+    settlement.isSuccess && (game.hasOpenPlay || query.dataUpdatedAt < settlement.submittedAt);
+  const offer = isCostStale ? { costCoins: arcade.playCostCoins, hasOpenPlay: false } : game;
+  const playButton = <PlayButton offer={offer} opening={opening} />;
   if (settlement.isIdle) return <GameIntro {...shared} playButton={playButton} />;
   return <GameResult {...shared} settlement={settlement} playButton={playButton} />;
 }

@@ -4,7 +4,7 @@ import { useCoins } from '../../hooks/useGames';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 
 /** States the cost of the next play, and how to get coins if the balance does not cover it. */
-export function PlayButton({ game: { costCoins, hasOpenPlay }, opening }) {
+export function PlayButton({ offer: { costCoins, hasOpenPlay }, opening }) {
   const { t } = useFormat();
   const { openScreen } = useOpenScreen();
   const coins = useCoins().data;
@@ -16,7 +16,7 @@ export function PlayButton({ game: { costCoins, hasOpenPlay }, opening }) {
   }
   return (
     <>
-      {hasOpenPlay && !opening.isSuccess && <Notice message={t('arcade.openPlay')} />}
+      {hasOpenPlay && <Notice message={t('arcade.openPlay')} />}
       {isShort && <Notice tone="warning" message={t('arcade.shortOfCoins', { costCoins })} />}
       <ErrorNotice error={opening.error} />
       <Button

@@ -10,7 +10,7 @@ export const LAST_GUIDED_LEVEL = 2;
 
 const MAX_TILE_SIZE = 100;
 /** The height of the safe areas, the header, the gem and the footer. */
-const RESERVED_HEIGHT = 400;
+const RESERVED_HEIGHT = 430;
 
 const createRange = (length) => Array.from({ length }, (_, index) => index);
 
@@ -61,7 +61,7 @@ export function DigBoard({ attempt, diggingCell, onDig }) {
   }
 
   return (
-    <Column gap="xs" align="center">
+    <Column gap="xs" align="center" justify="center" style={{ flexGrow: 1 }}>
       {createRange(rowCount).map((rowIndex) => (
         <Row key={rowIndex} gap="xs">
           {createRange(columnCount).map((columnIndex) => renderTile(rowIndex, columnIndex))}

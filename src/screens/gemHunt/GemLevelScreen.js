@@ -17,7 +17,7 @@ import { useGemAttempt } from './useGemAttempt';
 
 /** How long the last dig stays in view before the result replaces the board. */
 const RESULT_DELAY_MS = 900;
-const HORIZON_HEIGHT = 200;
+const HORIZON_HEIGHT = 180;
 
 function DigCounter({ attempt: { digLimit, digs } }) {
   const { t } = useFormat();

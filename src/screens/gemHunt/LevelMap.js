@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.pill,
     borderColor: withOpacity(brand.white, 0.25),
-    backgroundColor: withOpacity(brand.ink, 0.75),
+    backgroundColor: brand.ink,
   },
   currentMarker: { borderWidth: 3, borderColor: brand.gold },
   label: {

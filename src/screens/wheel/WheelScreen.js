@@ -49,7 +49,7 @@ function SpinMessage({ spin, canSpin }) {
   );
 }
 
-function PrizeRow({ prize, value }) {
+function PrizeRow({ prize, value, hasValidity = false }) {
   const { t, formatContents } = useFormat();
   const contents = formatContents(prize);
   return (
@@ -57,7 +57,7 @@ function PrizeRow({ prize, value }) {
       icon={getPrizeIcon(prize)}
       tone={contents ? 'primary' : 'secondary'}
       title={contents || t('wheel.noPrize')}
-      subtitle={contents && t('wheel.validity', { count: prize.validityDays })}
+      subtitle={hasValidity && contents && t('wheel.validity', { count: prize.validityDays })}
       trailing={<Text variant="strong">{value}</Text>}
     />
   );
@@ -83,7 +83,8 @@ export function WheelScreen() {
   const { t } = useFormat();
   const query = useWheel();
   const segments = listSegments(query.data?.odds ?? []);
-  const spin = useSpin(segments);
+  const todaysPrize = query.data?.canSpin ? undefined : query.data?.spins[0]?.prize;
+  const spin = useSpin(segments, todaysPrize);
   const footer = query.data && (
     <>
       <ErrorNotice error={spin.error} />
@@ -106,7 +107,7 @@ export function WheelScreen() {
             <Section title={t('wheel.odds')}>
               <ListGroup>
                 {odds.map(({ prize, oddsPercent }) => (
-                  <PrizeRow key={prize.id} prize={prize} value={`${oddsPercent}%`} />
+                  <PrizeRow key={prize.id} prize={prize} value={`${oddsPercent}%`} hasValidity />
                 ))}
               </ListGroup>
               <Text variant="secondary">{t('wheel.oddsNote')}</Text>

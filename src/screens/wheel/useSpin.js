@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   Easing,
   cancelAnimation,
@@ -22,7 +22,7 @@ const WAITING_TURN = { duration: 450, easing: Easing.linear };
 const STOPPING = { duration: 4200, easing: Easing.out(Easing.cubic) };
 
 /** Turns the wheel while the server chooses, then stops it on the prize and sets `result`. */
-export function useSpin(segments) {
+export function useSpin(segments, todaysPrize) {
   const { t } = useFormat();
   const { openScreen } = useOpenScreen();
   const angle = useSharedValue(0);
@@ -65,6 +65,13 @@ export function useSpin(segments) {
   }
 
   const isSpinning = request.isPending || (Boolean(request.data) && !result);
+  // A spin from before this screen opened leaves the wheel on its prize.
+  const restAngle =
+    todaysPrize && !isSpinning && !result && getStopAngle(segments, todaysPrize.id, 0);
+  useEffect(() => {
+    if (restAngle) angle.set(restAngle);
+  }, [angle, restAngle]);
+
   return {
     angle,
     start,

@@ -2,10 +2,11 @@ const FULL_TURN = 360;
 const STOPPING_TURN_COUNT = 4;
 const MIN_REPEATED_ODDS_PERCENT = 10;
 
-/** Lists the prize of each segment, clockwise from the top. A frequent prize has two segments. */
+/** Lists the segments' prizes clockwise from the top, rarest first. A frequent prize has two. */
 export function listSegments(odds) {
-  const frequentOdds = odds.filter((entry) => entry.oddsPercent >= MIN_REPEATED_ODDS_PERCENT);
-  return [...odds, ...frequentOdds].map((entry) => entry.prize);
+  const sortedOdds = [...odds].sort((left, right) => left.oddsPercent - right.oddsPercent);
+  const frequentOdds = sortedOdds.filter((entry) => entry.oddsPercent >= MIN_REPEATED_ODDS_PERCENT);
+  return [...sortedOdds, ...frequentOdds].map((entry) => entry.prize);
 }
 
 export const getSegmentAngle = (segments, index) => (index * FULL_TURN) / segments.length;

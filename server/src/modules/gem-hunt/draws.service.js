@@ -11,7 +11,7 @@ import { buildWinnerSms } from './gem-hunt.texts.js';
 const PRIZE_SOURCE = {
   subtype: 'gemHunt',
   name: 'Gem Hunt prize',
-  nameMy: 'ရတနာရှာပုံတော်ဆု',
+  nameMy: 'ရတနာရှာပွဲဆု',
   screenName: 'GemHunt',
 };
 

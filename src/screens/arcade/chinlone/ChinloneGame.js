@@ -22,7 +22,7 @@ import { playErrorHaptic, playSuccessHaptic, playTapHaptic } from '../../../lib/
 import { brand } from '../../../theme';
 import { BALL_LAYERS } from '../gameCovers';
 import { GameStage } from '../GameStage';
-import { STAGE_HEIGHT, STAGE_WIDTH } from '../stageSize';
+import { STAGE_VIEW_BOX } from '../stageSize';
 import { useGameLoop } from '../useGameLoop';
 import {
   BALL_RADIUS,
@@ -42,7 +42,7 @@ const SHADOW_LAYERS = [[drawEllipse(50, 50, 48, 10), '#000000']];
 const VILLAGE_LAYERS = [
   [drawCircle(104, 368, 44), '#FEF9C3', 0.4],
   ['M0 392Q70 356 150 390T320 376V480H0Z', '#2F6F2A'],
-  ...placeSilhouettes('pagoda', '#2F6F2A', [[214, 402, 0.6]]),
+  ...placeSilhouettes('pagoda', '#2F6F2A', [[214, 410, 0.68]]),
   ...placeSilhouettes('hut', '#123D1E', [[78, 424, 0.55]]),
   ...placeSilhouettes('palm', '#123D1E', [
     [22, 424, 1.5],
@@ -163,7 +163,7 @@ export function ChinloneGame({ isRunning, onScore, onGameOver }) {
     >
       {(scale) => (
         <>
-          <Artwork layers={VILLAGE_LAYERS} viewBox={`0 0 ${STAGE_WIDTH} ${STAGE_HEIGHT}`} />
+          <Artwork layers={VILLAGE_LAYERS} viewBox={STAGE_VIEW_BOX} />
           <BonusFlower key={snapshot.flowerCount} flower={snapshot.flower} scale={scale} />
           {snapshot.lifeCount > 0 && <Ball game={game} scale={scale} />}
         </>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -8,20 +8,20 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Artwork } from '../../../components/games/Artwork';
 import { PopIn } from '../../../components/games/Motion';
-import { drawCircle, placeSilhouettes } from '../../../components/games/shapes';
+import { drawCircle, drawSparkle, placeSilhouettes } from '../../../components/games/shapes';
 import { Text } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { playSuccessHaptic, playTapHaptic } from '../../../lib/haptics';
 import { brand, withOpacity } from '../../../theme';
 import { GameStage } from '../GameStage';
-import { STAGE_HEIGHT, STAGE_WIDTH } from '../stageSize';
+import { STAGE_VIEW_BOX } from '../stageSize';
 import { useGameLoop } from '../useGameLoop';
 import { createStackGame, dropBlock, getSliderLeft } from './stackRules';
 
 const FLOOR_HEIGHT = 30;
 const GROUND_HEIGHT = 40;
 /** The view scrolls to keep this many floors below the sliding block. */
-const VISIBLE_FLOOR_COUNT = 8;
+const VISIBLE_FLOOR_COUNT = 10;
 const FLOOR_COLORS = [
   '#C2410C',
   '#EA580C',
@@ -36,13 +36,24 @@ const FLOOR_COLORS = [
 ];
 const SKY_COLORS = ['#2E1065', '#86198F', '#E1507A'];
 
-const BAGAN_LAYERS = [
-  [drawCircle(236, 372, 58), '#FED7AA', 0.45],
+const SKY_LAYERS = [
+  [
+    drawSparkle(30, 60, 4) +
+      drawSparkle(130, 24, 3) +
+      drawSparkle(196, 84, 3) +
+      drawSparkle(296, 30, 4),
+    brand.white,
+    0.6,
+  ],
   ...placeSilhouettes('balloon', withOpacity('#FECDD3', 0.45), [
     [44, 190, 0.42],
     [272, 120, 0.3],
     [226, 250, 0.2],
   ]),
+];
+
+const BAGAN_LAYERS = [
+  [drawCircle(236, 372, 58), '#FED7AA', 0.45],
   ...placeSilhouettes('pagoda', '#8F1D55', [
     [92, 432, 0.6],
     [176, 432, 0.44],
@@ -72,9 +83,11 @@ function getBlockStyle({ left, width, floorIndex }, scale) {
   };
 }
 
-function SlidingBlock({ floorIndex, width, elapsedMs, scale }) {
+function SlidingBlock({ floorIndex, width, elapsedMs, startMs, scale }) {
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: getSliderLeft(floorIndex, width, elapsedMs.get()) * scale }],
+    transform: [
+      { translateX: getSliderLeft(floorIndex, width, elapsedMs.get() - startMs) * scale },
+    ],
   }));
   return (
     <Animated.View style={[getBlockStyle({ left: 0, width, floorIndex }, scale), slideStyle]} />
@@ -95,7 +108,7 @@ function FallingOffcut({ offcut, scale }) {
   return <Animated.View style={[getBlockStyle(offcut, scale), fallStyle]} />;
 }
 
-function Tower({ game: { floors, offcut, isOver }, elapsedMs, scale }) {
+function Tower({ game: { floors, offcut, isOver }, elapsedMs, startMs, scale }) {
   const hiddenCount = Math.max(0, floors.length - VISIBLE_FLOOR_COUNT);
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(hiddenCount * FLOOR_HEIGHT * scale) }],
@@ -106,9 +119,9 @@ function Tower({ game: { floors, offcut, isOver }, elapsedMs, scale }) {
     .slice(-VISIBLE_FLOOR_COUNT - 3);
   return (
     <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
-      <Artwork layers={BAGAN_LAYERS} viewBox={`0 0 ${STAGE_WIDTH} ${STAGE_HEIGHT}`} />
+      <Artwork layers={BAGAN_LAYERS} viewBox={STAGE_VIEW_BOX} />
       {drawnFloors.map((floor) => (
-        <Animated.View key={floor.floorIndex} style={getBlockStyle(floor, scale)} />
+        <View key={floor.floorIndex} style={getBlockStyle(floor, scale)} />
       ))}
       {offcut && (
         <FallingOffcut key={`offcut-${offcut.floorIndex}`} offcut={offcut} scale={scale} />
@@ -119,6 +132,7 @@ function Tower({ game: { floors, offcut, isOver }, elapsedMs, scale }) {
           floorIndex={floors.length}
           width={floors.at(-1).width}
           elapsedMs={elapsedMs}
+          startMs={startMs}
           scale={scale}
         />
       )}
@@ -129,14 +143,16 @@ function Tower({ game: { floors, offcut, isOver }, elapsedMs, scale }) {
 export function StackGame({ isRunning, onScore, onGameOver }) {
   const { t } = useFormat();
   const [game, setGame] = useState(createStackGame);
+  const [sliderStartMs, setSliderStartMs] = useState(0);
   const elapsedMs = useSharedValue(0);
   useGameLoop(elapsedMs, addTime, isRunning);
 
   function handleTap() {
     if (!isRunning) return;
-    const left = getSliderLeft(game.floors.length, game.floors.at(-1).width, elapsedMs.get());
+    const tapMs = elapsedMs.get();
+    const left = getSliderLeft(game.floors.length, game.floors.at(-1).width, tapMs - sliderStartMs);
     const nextGame = dropBlock(game, left);
-    elapsedMs.set(0);
+    setSliderStartMs(tapMs);
     setGame(nextGame);
     onScore(nextGame.score);
     if (nextGame.isOver) onGameOver();
@@ -159,7 +175,12 @@ export function StackGame({ isRunning, onScore, onGameOver }) {
       overlay={streakLabel}
       onTap={handleTap}
     >
-      {(scale) => <Tower game={game} elapsedMs={elapsedMs} scale={scale} />}
+      {(scale) => (
+        <>
+          <Artwork layers={SKY_LAYERS} viewBox={STAGE_VIEW_BOX} />
+          <Tower game={game} elapsedMs={elapsedMs} startMs={sliderStartMs} scale={scale} />
+        </>
+      )}
     </GameStage>
   );
 }
