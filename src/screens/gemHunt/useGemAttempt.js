@@ -34,7 +34,10 @@ export function useGemAttempt(level) {
     onSuccess(attempt) {
       HAPTIC_BY_STATUS[attempt.status]();
       if (attempt.status === 'found') recordFind(level);
-      queryClient.setQueryData(queryKey, attempt);
+      // A slow response can arrive after the level was reopened and played further.
+      queryClient.setQueryData(queryKey, (shown) =>
+        shown?.id === attempt.id && shown.digs.length <= attempt.digs.length ? attempt : shown,
+      );
     },
     // The dig may have found the gem although its response was lost.
     onError: () => void queryClient.invalidateQueries({ queryKey: GEM_HUNT_KEY }),
