@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getSegmentAngle, getStopAngle, listSegments } from './wheelGeometry';
 
 const ODDS = [40, 35, 15, 9, 1].map((oddsPercent) => ({

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createStackGame, dropBlock, getSliderLeft } from './stackRules';
 
 const dropWithOffset = (game, offset) => dropBlock(game, game.floors.at(-1).left + offset);
