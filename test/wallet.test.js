@@ -8,7 +8,7 @@ const phone = setUpPhone();
 const PIN = '258036';
 const TRANSFER = 'POST /wallet/transfers';
 const PREVIEW = 'POST /wallet/transfer-previews';
-const RECIPIENT = { msisdn: '+959650777888', maskedName: 'Khi• My•' };
+const RECIPIENT = { msisdn: '+959650777888', maskedName: 'Khin M••' };
 const SEND_LINK = 'seinpan://pay?msisdn=%2B959650777888&amountMMK=5000';
 const WALLET = {
   msisdn: USER.msisdn,
@@ -125,7 +125,7 @@ describe('Send', () => {
     phone.api.respond('GET /wallet/recipients', { items: [RECIPIENT] });
     await phone.launch({ link: 'seinpan://pay' });
 
-    await press(/Khi• My•/, 'radio');
+    await press(/Khin M••/, 'radio');
 
     expect(screen.getByLabelText("Recipient's number")).toHaveDisplayValue('09 650 777 888');
   });

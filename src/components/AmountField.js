@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
 import { parseAmount } from '../lib/amounts';
 import { spacing } from '../theme';
-import { ChipGroup, Column, Text, TextField } from './ui';
+import { Chip, Column, Row, Text, TextField } from './ui';
 
 /**
  * An amount as typed, with chips for `presetsMMK`. `range` is that of parseAmount; `hint` and
@@ -48,16 +48,25 @@ export function AmountField({
         {...props}
       />
       {presetsMMK && (
-        <ChipGroup
-          canWrap
-          label={t('wallet.commonAmounts')}
-          options={presetsMMK.map((value) => ({ value, label: formatNumber(value) }))}
-          value={amountMMK}
-          onChange={(presetMMK) => onChangeText(formatNumber(presetMMK))}
-        />
+        <Row canWrap role="radiogroup" aria-label={t('wallet.commonAmounts')}>
+          {presetsMMK.map((presetMMK) => (
+            <View key={presetMMK} style={styles.preset}>
+              <Chip
+                role="radio"
+                aria-checked={presetMMK === amountMMK}
+                label={formatNumber(presetMMK)}
+                isSelected={presetMMK === amountMMK}
+                onPress={() => onChangeText(formatNumber(presetMMK))}
+              />
+            </View>
+          ))}
+        </Row>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ currency: { flexShrink: 0, marginRight: spacing.md } });
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1, minWidth: '30%' },
+  currency: { flexShrink: 0, marginRight: spacing.md },
+});

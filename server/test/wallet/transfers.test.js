@@ -46,12 +46,12 @@ describe('a transfer', () => {
     expect(sms.text).toMatch(/^You received 7,000 MMK from 09 651/);
   });
 
-  test("appears in the recipient's inbox", async () => {
-    await sender.sendMoney(recipient, 7000);
+  test("appears in the recipient's inbox, with a link to its receipt", async () => {
+    const { id } = (await sender.sendMoney(recipient, 7000)).body;
 
     const { items } = (await recipient.get('/inbox')).body;
 
-    expect(items).toMatchObject([{ type: 'moneyReceived', link: 'seinpan://wallet/history' }]);
+    expect(items).toMatchObject([{ type: 'moneyReceived', link: `seinpan://receipts/${id}` }]);
   });
 
   test('above the balance is refused and uses none of the daily limit', async () => {
@@ -99,7 +99,7 @@ describe('a transfer preview', () => {
 
     expect(response.body).toEqual({
       msisdn: recipient.msisdn,
-      maskedName: 'Thi•• Au••',
+      maskedName: 'Thiri A••',
       isDuplicate: false,
     });
   });
@@ -144,10 +144,11 @@ test('recent recipients are listed once each, the latest first', async () => {
 });
 
 test.each([
-  ['U Mya', 'U My•'],
-  ['ဒေါ်ခင်မြ', 'ဒေါ်ခင်•'],
-  ['မောင် သန့်ဇင်', 'မောင် သန့်•'],
-  ['သန္တာဝင်း', 'သန္တာ•'],
-])('%s is masked as %s, between syllables', (name, expectedName) => {
+  ['Min Thant Kyaw', 'Min Thant K••'],
+  ['Thiri', 'Thi••'],
+  ['မောင် သန့်ဇင်', 'မောင် သ••'],
+  ['ဒေါ်ခင်မြ', 'ဒေါ်ခင်••'],
+  ['သန္တာဝင်း', 'သန္တာ••'],
+])('%s is masked as %s', (name, expectedName) => {
   expect(maskName(name)).toBe(expectedName);
 });

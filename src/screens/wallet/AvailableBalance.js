@@ -1,9 +1,8 @@
 import { WalletRestrictionCard } from '../../components/payments/WalletRestriction';
-import { Row, Text } from '../../components/ui';
+import { Card, Row, Text } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { HIDDEN_AMOUNT, useIsBalanceHidden } from './balanceVisibility';
-import { WalletHero } from './WalletHero';
 
 /** Heads a payment form with what the wallet can pay, or with the reason why it cannot. */
 export function AvailableBalance({ wallet }) {
@@ -11,11 +10,11 @@ export function AvailableBalance({ wallet }) {
   const isHidden = useIsBalanceHidden();
   if (wallet.status !== 'active') return <WalletRestrictionCard wallet={wallet} />;
   return (
-    <WalletHero style={{ paddingVertical: spacing.md, borderRadius: radius.card }}>
+    <Card tone="gold" style={{ paddingVertical: spacing.md }}>
       <Row justify="space-between" canWrap>
         <Text tone="secondary">{t('wallet.available')}</Text>
         <Text variant="heading">{isHidden ? HIDDEN_AMOUNT : formatMoney(wallet.balanceMMK)}</Text>
       </Row>
-    </WalletHero>
+    </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { WalletRestrictionCard } from '../../components/payments/WalletRestriction';
 import {
   Button,
   Card,
@@ -21,6 +22,7 @@ const groupCode = (code) => code.replace(/(\d{4})(?=\d)/g, '$1 ');
 export function CashOutCode({ title, wallet, config, cashOut }) {
   const { t, formatDuration, formatMoney, formatMsisdn } = useFormat();
   const secondsLeft = useCountdown(cashOut.expiryTime);
+  const isRedemptionRefused = wallet.isFrozen || wallet.blockedUntil !== null;
   const cancellation = useMutation({
     mutationFn: () => cancelCashOut(cashOut.id),
     onSettled: () => refreshQueries(),
@@ -39,6 +41,7 @@ export function CashOutCode({ title, wallet, config, cashOut }) {
   );
   return (
     <Screen title={title} footer={footer}>
+      {isRedemptionRefused && <WalletRestrictionCard wallet={wallet} />}
       <WalletHero style={{ paddingVertical: spacing.xl, gap: spacing.md }}>
         <Text tone="secondary" align="center">
           {t('wallet.cashOut.code')}

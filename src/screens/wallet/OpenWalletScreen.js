@@ -16,6 +16,7 @@ import { fetchWallet, openWallet } from '../../lib/api/walletClient';
 import { playSuccessHaptic } from '../../lib/haptics';
 import { NewPinEntry } from './NewPinEntry';
 import { NrcField } from './NrcField';
+import { NrcPicture } from './NrcPicture';
 
 /** An earlier attempt whose response was lost has already opened the wallet. */
 function openOrFetchWallet(application) {
@@ -55,6 +56,7 @@ export function OpenWalletScreen({ navigation }) {
       <QueryView query={configQuery} skeletonHeights={[96, 96]} hasStaleNotice={false}>
         {({ wallet: { maxNameLength, nrcDigitCount } }) => (
           <>
+            <NrcPicture name={name} />
             <TextField
               label={t('wallet.open.name')}
               hint={t('wallet.open.nameHint')}

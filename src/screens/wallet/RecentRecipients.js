@@ -1,15 +1,38 @@
 import { useQuery } from '@tanstack/react-query';
-import { ChipGroup } from '../../components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Column, Row, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { fetchRecentRecipients } from '../../lib/api/walletClient';
 import { normalizeDigits } from '../../lib/contract';
 import { PERSISTED } from '../../lib/queryCache';
+import { radius, spacing, useTheme } from '../../theme';
 
-const VISIBLE_DIGIT_COUNT = 3;
+function RecipientOption({ recipient: { msisdn, maskedName }, typedNumber, onSelect }) {
+  const { formatMsisdn } = useFormat();
+  const { colors } = useTheme();
+  const number = formatMsisdn(msisdn);
+  const isSelected = normalizeDigits(number) === normalizeDigits(typedNumber);
+  const borderColor = isSelected ? colors.primary : colors.border;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(number)}
+      style={[styles.option, { backgroundColor: colors.card, borderColor }]}
+    >
+      <Avatar name={maskedName} msisdn={msisdn} size={36} />
+      <Column>
+        <Text variant="strong">{maskedName}</Text>
+        <Text variant="secondary">{number}</Text>
+      </Column>
+    </Touchable>
+  );
+}
 
-/** Shortcuts that fill the number field, whose text is `number`. */
-export function RecentRecipients({ number, onSelect }) {
-  const { t, formatMsisdn } = useFormat();
+/** Shortcuts that fill the number field, whose text is `typedNumber`. */
+export function RecentRecipients({ typedNumber, onSelect }) {
+  const { t } = useFormat();
   const { data } = useQuery({
     queryKey: ['walletRecipients'],
     queryFn: fetchRecentRecipients,
@@ -17,19 +40,38 @@ export function RecentRecipients({ number, onSelect }) {
   });
   if (!data?.items.length) return null;
 
-  const options = data.items.map(({ msisdn, maskedName }) => ({
-    value: formatMsisdn(msisdn),
-    label: `${maskedName} · ${msisdn.slice(-VISIBLE_DIGIT_COUNT)}`,
-  }));
-  const selectedOption = options.find(
-    ({ value }) => normalizeDigits(value) === normalizeDigits(number),
-  );
   return (
-    <ChipGroup
-      label={t('wallet.send.recent')}
-      options={options}
-      value={selectedOption?.value}
-      onChange={onSelect}
-    />
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      <Row align="stretch" role="radiogroup" aria-label={t('wallet.send.recent')}>
+        {data.items.map((recipient) => (
+          <RecipientOption
+            key={recipient.msisdn}
+            recipient={recipient}
+            typedNumber={typedNumber}
+            onSelect={onSelect}
+          />
+        ))}
+      </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  scrollerContent: { paddingHorizontal: spacing.gutter },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+});

@@ -66,7 +66,7 @@ function SendMoney({ title, wallet, config, params }) {
         onChangeText={(text) => updateForm({ number: text })}
         error={isNumberError ? error.message : undefined}
       />
-      <RecentRecipients number={number} onSelect={(text) => updateForm({ number: text })} />
+      <RecentRecipients typedNumber={number} onSelect={(text) => updateForm({ number: text })} />
       <OutgoingAmountField
         wallet={wallet}
         presetsMMK={PRESETS_MMK}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { OtpForm } from '../../components/OtpForm';
 import { WalletPinEntry } from '../../components/payments/WalletPinEntry';
 import {
@@ -12,6 +12,7 @@ import {
   Sheet,
   showToast,
 } from '../../components/ui';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useFormat } from '../../hooks/useFormat';
 import { setCachedWallet } from '../../hooks/useWallet';
 import { freezeWallet, requestUnfreezeCode, unfreezeWallet } from '../../lib/api/walletClient';
@@ -46,15 +47,18 @@ function Unfreeze({ title, wallet }) {
   const { t, formatMsisdn } = useFormat();
   const navigation = useNavigation();
   const [isEnteringPin, setIsEnteringPin] = useState(false);
-  const codeRequest = useMutation({
-    mutationFn: requestUnfreezeCode,
-    onError: (error) => error.isRefusal && refreshQueries(),
-  });
-  const walletPin = codeRequest.variables;
+  const walletPin = useRef(null);
   const closePinEntry = () => setIsEnteringPin(false);
+  const requestCode = () => requestUnfreezeCode(walletPin.current);
+  const codeRequest = useCodeRequest(requestCode, closePinEntry);
+
+  function submitPin(pin) {
+    walletPin.current = pin;
+    codeRequest.mutate(undefined, { onError: (error) => error.isRefusal && refreshQueries() });
+  }
 
   async function completeUnfreezing(code) {
-    const unfrozenWallet = await unfreezeWallet({ code, walletPin });
+    const unfrozenWallet = await unfreezeWallet({ code, walletPin: walletPin.current });
     navigation.goBack();
     setCachedWallet(unfrozenWallet);
     showToast(t('wallet.freeze.unfrozen'));
@@ -67,7 +71,7 @@ function Unfreeze({ title, wallet }) {
           recipientLabel={formatMsisdn(wallet.msisdn)}
           resendAfterSeconds={codeRequest.data.resendAfterSeconds}
           onVerify={completeUnfreezing}
-          onResend={() => requestUnfreezeCode(walletPin)}
+          onResend={requestCode}
         />
       </Screen>
     );
@@ -97,7 +101,7 @@ function Unfreeze({ title, wallet }) {
           <WalletPinEntry
             isDebit={false}
             attempt={codeRequest}
-            onComplete={codeRequest.mutate}
+            onComplete={submitPin}
             onClose={closePinEntry}
           />
         </Sheet>

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { OtpForm } from '../../components/OtpForm';
 import { Button, Notice, Screen, Sheet, showToast } from '../../components/ui';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useFormat } from '../../hooks/useFormat';
 import { setCachedWallet } from '../../hooks/useWallet';
 import { requestPinResetCode, resetWalletPin } from '../../lib/api/walletClient';
 import { NewPinEntry } from './NewPinEntry';
 import { NrcField } from './NrcField';
+import { NrcPicture } from './NrcPicture';
 import { WalletGate } from './WalletGate';
 
 /** The NRC field stays on screen beside the code, so that wrong digits can be corrected. */
@@ -18,10 +19,7 @@ function WalletPinReset({ title, wallet, config }) {
   const [nrcDigits, setNrcDigits] = useState('');
   const [isChoosingPin, setIsChoosingPin] = useState(false);
   const [newWalletPin, setNewWalletPin] = useState(null);
-  const codeRequest = useMutation({
-    mutationFn: () => requestPinResetCode(),
-    onSuccess: () => setIsChoosingPin(false),
-  });
+  const codeRequest = useCodeRequest(requestPinResetCode, () => setIsChoosingPin(false));
 
   function acceptNewPin(pin) {
     setNewWalletPin(pin);
@@ -43,6 +41,7 @@ function WalletPinReset({ title, wallet, config }) {
   );
   return (
     <Screen title={title} footer={footer}>
+      {!codeRequest.isSuccess && <NrcPicture name={wallet.name} />}
       <NrcField digitCount={nrcDigitCount} value={nrcDigits} onChange={setNrcDigits} />
       {codeRequest.isSuccess ? (
         <OtpForm

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { WalletRestrictionCard } from '../../components/payments/WalletRestriction';
 import {
   Card,
@@ -97,9 +96,9 @@ export function WalletScreen() {
   const { t } = useFormat();
   const { openScreen } = useOpenScreen();
   const query = useWallet();
-  useFocusEffect(useCallback(() => refetchStaleWalletQueries(), []));
+  useFocusEffect(refetchStaleWalletQueries);
 
-  const headerButtons = query.data && (
+  const headerButtons = (
     <Row>
       <IconButton
         isFramed
@@ -107,12 +106,14 @@ export function WalletScreen() {
         label={t('scanner.title')}
         onPress={() => openScreen('Scanner')}
       />
-      <IconButton
-        isFramed
-        icon="settings"
-        label={t('wallet.settings.title')}
-        onPress={() => openScreen('WalletSettings')}
-      />
+      {query.data && (
+        <IconButton
+          isFramed
+          icon="settings"
+          label={t('wallet.settings.title')}
+          onPress={() => openScreen('WalletSettings')}
+        />
+      )}
     </Row>
   );
   return (

@@ -9,7 +9,7 @@ export async function announceCredit(context, { subscriptionId }, { transactionI
     subscriptionId,
     type: 'moneyReceived',
     uniqueKey: transactionId,
-    link: buildScreenLink('WalletHistory'),
+    link: buildScreenLink('Receipt', { transactionId }),
     title,
     body: text,
   });

@@ -11,6 +11,7 @@ function describeSentTransfer({ msisdn, recipientName, amountMMK, note }, format
     title: t('wallet.receipt.to', { name: recipientName }),
     subtitle: note,
     successTitle: t('wallet.receipt.sent'),
+    hasSourceRow: false,
     rows: [{ label: t('wallet.receipt.name'), value: recipientName }, buildNoteRow(note, t)],
     repeat: {
       label: t('wallet.send.again'),
