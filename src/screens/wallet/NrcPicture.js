@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { radius, spacing, useTheme } from '../../theme';
 import { WalletHero } from './WalletHero';
 
-const SAMPLE_DIGITS = '123456';
+const DIGIT_PLACEHOLDER = '••••••';
 
 /** A drawing of a national registration card that marks the digits to type. */
 export function NrcPicture({ name }) {
@@ -22,7 +22,7 @@ export function NrcPicture({ name }) {
             <Row gap="xs" canWrap>
               <Text variant="secondary">{t('wallet.nrc.samplePrefix')}</Text>
               <View style={[styles.marker, { borderColor: colors.primary }]}>
-                <Text variant="strong">{SAMPLE_DIGITS}</Text>
+                <Text variant="strong">{DIGIT_PLACEHOLDER}</Text>
               </View>
             </Row>
           </Column>
