@@ -48,10 +48,17 @@ test('a hold leaves the screen after it expires', async () => {
   expect(screen.queryByText('Held for you')).toBeNull();
 });
 
+test('a new order starts with the held number', async () => {
+  respondWithHold(30_000);
+
+  await openOrderForm();
+
+  expect(screen.getByRole('radio', { name: /108\s888/ })).toBeChecked();
+});
+
 test('a chosen number stays chosen after its hold ends', async () => {
   respondWithHold(30_000);
   await openOrderForm();
-  await press(/108\s888/, 'radio');
 
   await advanceTime(100_000);
 

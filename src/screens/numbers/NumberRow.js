@@ -1,6 +1,6 @@
 import { Icon, Row, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../theme';
+import { getTint, spacing } from '../../theme';
 import { splitAtMatch } from './splitAtMatch';
 
 /** A search result, with the digits that match `search` highlighted. */
@@ -16,7 +16,7 @@ export function NumberRow({ msisdn, search, onPress }) {
       <Row justify="space-between">
         <Text variant="heading" style={{ fontVariant: ['tabular-nums'] }}>
           {textBefore}
-          <Text variant="heading" tone="primary" style={{ textDecorationLine: 'underline' }}>
+          <Text variant="heading" tone="primary" style={{ backgroundColor: getTint('primary') }}>
             {matchedText}
           </Text>
           {textAfter}

@@ -37,7 +37,8 @@ function OrderForm({ route, navigation, regions, config: { priceMMK, maxStreetLe
   const walletBalanceMMK = wallet?.balanceMMK;
   const canWalletPay = wallet?.status === 'active' && walletBalanceMMK >= priceMMK;
   const paymentSource = chosenSource ?? (canWalletPay ? 'wallet' : 'cash');
-  const contactMsisdn = contactLookup.recipient?.msisdn;
+  const isOwnContact = contactText === formatMsisdn(ownMsisdn);
+  const contactMsisdn = isOwnContact ? ownMsisdn : contactLookup.recipient?.msisdn;
   const isComplete = Boolean(address.township && address.street.trim() && contactMsisdn);
   const isContactMissing = !contactMsisdn && !contactLookup.isLoading && !contactLookup.error;
 
@@ -83,7 +84,7 @@ function OrderForm({ route, navigation, regions, config: { priceMMK, maxStreetLe
         error={showsErrors && isContactMissing ? t('simOrders.contactMissing') : undefined}
         value={contactText}
         onChangeText={setContactText}
-        lookup={contactLookup}
+        lookup={isOwnContact ? undefined : contactLookup}
         hasContactPicker
       />
       <Section title={t('wallet.payWith')}>

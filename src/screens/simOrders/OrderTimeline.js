@@ -53,7 +53,7 @@ export function OrderTimeline({ order }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, width: 2, minHeight: spacing.sm, marginVertical: 3, borderRadius: 1 },
+  line: { flex: 1, width: 2, minHeight: spacing.lg, marginVertical: 3, borderRadius: 1 },
   stepText: { paddingBottom: spacing.md },
   titleRow: { minHeight: 34, alignContent: 'center', columnGap: spacing.sm },
 });

@@ -3,6 +3,7 @@ import {
   Button,
   EmptyState,
   GroupedRow,
+  ListGroup,
   ListRow,
   QueryList,
   Screen,
@@ -11,6 +12,7 @@ import {
 } from '../../components/ui';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useFormat } from '../../hooks/useFormat';
+import { useNumberHolds } from '../../hooks/useNumberHolds';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { fetchSimOrders } from '../../lib/api/simOrdersClient';
 import { PERSISTED } from '../../lib/queryCache';
@@ -32,7 +34,8 @@ function OrderRow({ order, onPress }) {
 }
 
 export function SimOrdersScreen({ navigation }) {
-  const { t, formatMoney } = useFormat();
+  const { t, formatMoney, formatMsisdn } = useFormat();
+  const reservedMsisdn = useNumberHolds()[0]?.msisdn;
   const priceMMK = useAppConfig().data?.simOrders.priceMMK;
   const query = usePagedQuery({
     queryKey: ['simOrders'],
@@ -48,6 +51,18 @@ export function SimOrdersScreen({ navigation }) {
         title={t('simOrders.heroTitle')}
         caption={priceMMK && t('simOrders.heroCaption', { price: formatMoney(priceMMK) })}
       />
+      <ListGroup>
+        <ListRow
+          icon="hash"
+          title={t('numbers.title')}
+          subtitle={
+            reservedMsisdn
+              ? t('simOrders.heldNumber', { number: formatMsisdn(reservedMsisdn) })
+              : t('simOrders.numberPrompt')
+          }
+          onPress={() => navigation.navigate('NumberSearch')}
+        />
+      </ListGroup>
       {orders.length > 0 && <Section title={t('simOrders.yourOrders')} />}
     </>
   );
@@ -56,19 +71,13 @@ export function SimOrdersScreen({ navigation }) {
       icon="truck"
       title={t('simOrders.emptyTitle')}
       message={t('simOrders.emptyMessage')}
-      action={{
-        variant: 'outline',
-        icon: 'hash',
-        label: t('numbers.title'),
-        onPress: () => navigation.navigate('NumberSearch'),
-      }}
     />
   );
   const footer = (
     <Button
       icon="plus"
       label={t('simOrders.newOrder')}
-      onPress={() => navigation.navigate('NewSimOrder')}
+      onPress={() => navigation.navigate('NewSimOrder', { reservedMsisdn })}
     />
   );
   return (

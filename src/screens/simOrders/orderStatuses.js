@@ -4,7 +4,7 @@ export const APPEARANCE_BY_STATUS = {
   placed: { icon: 'clipboard', tone: 'info' },
   packed: { icon: 'package', tone: 'info' },
   shipped: { icon: 'truck', tone: 'primary' },
-  delivered: { icon: 'check', tone: 'success' },
+  delivered: { icon: 'home', tone: 'success' },
   cancelled: { icon: 'x', tone: 'danger' },
 };
 

@@ -10,7 +10,7 @@ export function buildDeliveryRows({ address, contactMsisdn, paymentSource }, for
     { label: t('simOrders.address'), value: addressText },
     { label: t('simOrders.contact'), value: formatMsisdn(contactMsisdn) },
     {
-      label: t('payment.paidWith'),
+      label: t('payment.payment'),
       value: t(paymentSource === 'cash' ? 'simOrders.cashOnDelivery' : 'payment.sources.wallet'),
     },
   ];

@@ -1,4 +1,4 @@
-import { Column, Icon, IconBadge, Row, Text, Touchable } from '../../components/ui';
+import { Column, IconBadge, Row, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { describeOpeningStatus, formatDistance, formatHours } from './storeTexts';
@@ -27,7 +27,6 @@ export function StoreRow({ store, now, onPress }) {
             <Text variant="secondary">{formatHours(store, format)}</Text>
           </Row>
         </Column>
-        <Icon name="chevron-right" size={18} tone="secondary" />
       </Row>
     </Touchable>
   );
