@@ -16,7 +16,8 @@ export function usePackPurchase({ msisdn, operator, isWalletOnly = false }) {
   const { ownMsisdn } = useActiveNumber();
   const payment = usePayment();
   const [order, setOrder] = useState(null);
-  const wallet = useWallet().data;
+  // Home's offer cards use this hook, and Home stays one request until a purchase starts.
+  const wallet = useWallet({ enabled: isWalletOnly || order !== null }).data;
   const isWalletHidden = usePreferencesStore((state) => state.isWalletBalanceHidden);
   const balanceBySource = {
     main: useHome(msisdn, { enabled: !isWalletOnly }).data?.balance.mainMMK,
