@@ -36,7 +36,10 @@ function FamilyOverview({ family: { items, refillMMK }, payment }) {
 
 export function FamilyScreen({ navigation }) {
   const { t } = useFormat();
-  const payment = usePayment();
+  // The overview stays under the receipt, since the next number may need a refill too.
+  const payment = usePayment({
+    onSent: (transactionId) => navigation.navigate('Receipt', { transactionId }),
+  });
   const query = useQuery({ queryKey: FAMILY_KEY, queryFn: fetchFamily, ...PERSISTED });
   const manageButton = (
     <IconButton

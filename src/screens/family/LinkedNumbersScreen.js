@@ -47,7 +47,7 @@ export function LinkedNumbersScreen({ navigation }) {
       footer={footer}
       onRefresh={() => Promise.all([query.refetch(), managersQuery.refetch()])}
     >
-      <QueryView query={query} skeletonHeights={[136, 72]}>
+      <QueryView query={query} skeletonHeights={[132, 136, 72]}>
         {(links) => (
           <>
             {links.length > 0 && <LinkCapacityCard links={links} />}

@@ -22,13 +22,13 @@ export function SecurityScreen({ navigation }) {
       </QueryView>
       <Section title={t('security.protection')}>
         <ListGroup>
-          {Boolean(wallet) && (
+          {wallet !== null && (
             <ListRow
-              icon={wallet.isFrozen ? 'lock' : 'pause-circle'}
+              icon={wallet?.isFrozen ? 'lock' : 'pause-circle'}
               tone="gold"
-              title={t(wallet.isFrozen ? 'security.walletFrozen' : 'security.freezeWallet')}
+              title={t(wallet?.isFrozen ? 'security.walletFrozen' : 'security.freezeWallet')}
               subtitle={t(
-                wallet.isFrozen ? 'security.walletFrozenHint' : 'security.freezeWalletHint',
+                wallet?.isFrozen ? 'security.walletFrozenHint' : 'security.freezeWalletHint',
               )}
               onPress={() => navigation.navigate('WalletFreeze')}
             />
