@@ -46,6 +46,12 @@ export async function assertNotLocked(context, policy) {
   if (status.lockedUntil) throw createRefusal(status, policy, context.clock.now());
 }
 
+/** Clears the failure count and any lock of the counter `key`. */
+export function resetAttempts(context, key) {
+  const counter = { failureCount: 0, expiresAt: context.clock.now() };
+  return repository.updateAttemptCounter(context.db, key, counter);
+}
+
 /**
  * Calls `verify(context)` under the counter's row lock and returns its truthy result. A falsy result
  * is a failure, which is committed before the policy's error is thrown.
@@ -68,12 +74,8 @@ export async function verifyAttempt(context, policy, verify) {
       const nextStatus = await recordFailure(context, policy, status.failureCount + 1, now);
       return { refusal: createRefusal(nextStatus, policy, now) };
     }
-    if (policy.resetsOnSuccess && counter.failureCount > 0) {
-      await repository.updateAttemptCounter(context.db, policy.key, {
-        failureCount: 0,
-        expiresAt: now,
-      });
-    }
+    if (policy.resetsOnSuccess && counter.failureCount > 0)
+      await resetAttempts(context, policy.key);
     return { result };
   });
   if (refusal) throw refusal;
