@@ -70,7 +70,14 @@ captureScreen('numbers-empty', {
     await getText(page, t('numbers.emptyTitle')).waitFor();
   },
 });
-captureScreen('numbers-sheet', { path: '/numbers', act: (page) => tapRow(page, '09 658') });
+captureScreen('numbers-sheet', {
+  path: '/numbers',
+  act: (page) =>
+    page
+      .getByRole('button', { name: /^09\s658/ })
+      .first()
+      .click(),
+});
 captureScreen('numbers-held', {
   path: '/numbers',
   arrange: arrangeHold,

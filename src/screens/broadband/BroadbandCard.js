@@ -1,4 +1,4 @@
-import { Badge, Card, ListRow } from '../../components/ui';
+import { Card, ListRow, Section } from '../../components/ui';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -13,25 +13,18 @@ export function BroadbandCard({ home: { broadband } }) {
   if (!broadband) return null;
 
   const billing = getBillingState(broadband, now);
-  const tone = TONE_BY_BILLING_STATE[billing.state];
-  const isSuspended = billing.state === 'suspended';
+  const alertTone = billing.state === 'active' ? undefined : TONE_BY_BILLING_STATE[billing.state];
   return (
-    <Card
-      tone={isSuspended ? tone : undefined}
-      style={{ paddingVertical: 0, paddingHorizontal: spacing.md + 2 }}
-    >
-      <ListRow
-        icon={isSuspended ? 'wifi-off' : 'wifi'}
-        tone={isSuspended ? tone : 'violet'}
-        title={localize(broadband, 'plan')}
-        subtitle={describeBillingState(billing, t)}
-        trailing={
-          isSuspended ? undefined : (
-            <Badge tone={tone} label={t(`broadband.states.${billing.state}`)} />
-          )
-        }
-        onPress={() => openScreen('Broadband')}
-      />
-    </Card>
+    <Section title={t('broadband.title')}>
+      <Card tone={alertTone} style={{ paddingVertical: 0, paddingHorizontal: spacing.md + 2 }}>
+        <ListRow
+          icon={billing.state === 'suspended' ? 'wifi-off' : 'wifi'}
+          tone={alertTone ?? 'violet'}
+          title={localize(broadband, 'plan')}
+          subtitle={describeBillingState(billing, t)}
+          onPress={() => openScreen('Broadband')}
+        />
+      </Card>
+    </Section>
   );
 }

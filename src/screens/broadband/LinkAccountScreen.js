@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { OtpForm } from '../../components/OtpForm';
-import { Button, EmptyState, Screen, TextField } from '../../components/ui';
+import { Button, Card, IconBadge, Row, Screen, Text, TextField } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { linkBroadband, requestBroadbandLinkCode } from '../../lib/api/broadbandClient';
 
@@ -40,12 +40,13 @@ export function LinkAccountScreen({ onLinked }) {
   );
   return (
     <Screen title={t('broadband.title')} footer={footer}>
-      <EmptyState
-        icon="wifi"
-        tone="violet"
-        title={t('broadband.linkTitle')}
-        message={t('broadband.linkMessage')}
-      />
+      <Card tone="violet">
+        <Row gap="md">
+          <IconBadge icon="wifi" tone="violet" isSolid />
+          <Text variant="heading">{t('broadband.linkTitle')}</Text>
+        </Row>
+        <Text>{t('broadband.linkMessage')}</Text>
+      </Card>
       <TextField
         label={t('broadband.accountNo')}
         icon="hash"
