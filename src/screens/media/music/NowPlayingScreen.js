@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { DarkScene } from '../../../components/DarkScene';
 import { Card, Column, EmptyState, ListRow, Notice, Screen, Text } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { brand, radius, spacing, withOpacity } from '../../../theme';
 import { Artwork } from '../Artwork';
-import { DarkScene } from '../DarkScene';
 import { getCurrentTrack, getUpcomingTracks } from './musicQueue';
 import { useMusicStore } from './musicStore';
 import { PlayerControls } from './PlayerControls';

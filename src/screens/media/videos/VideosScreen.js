@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DarkScene } from '../../../components/DarkScene';
 import {
   ChipGroup,
   Column,
@@ -13,7 +14,6 @@ import {
 } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { brand, spacing, withOpacity } from '../../../theme';
-import { DarkScene } from '../DarkScene';
 import { ALL_CATEGORIES, useMediaCatalog } from '../useMediaCatalog';
 import { VideoFeed } from './VideoFeed';
 
