@@ -23,6 +23,7 @@ module.exports = defineConfig({
       testMatch: '*.screens.js',
       use: { reducedMotion: 'reduce' },
     },
+    { name: 'timings', testDir: './e2e/benchmarks', testMatch: '*.benchmark.js' },
   ],
   webServer: [
     {

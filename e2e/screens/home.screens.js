@@ -2,7 +2,7 @@ import { tapRow } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { createSubscriber, getTestLogin } from '../support/simulator';
 
-captureScreen('home', { states: ['loading', 'error', 'offline'] });
+captureScreen('home', { states: ['loading', 'error', 'offline', 'large-text'] });
 
 captureScreen('home-new-sim', { arrange: () => getTestLogin('fresh') });
 
@@ -23,3 +23,7 @@ captureScreen('account-appearance', {
   path: '/account',
   act: (page, t) => tapRow(page, t('account.theme')),
 });
+
+for (const path of ['packs', 'wallet', 'rewards', 'usage', 'family', 'credit']) {
+  captureScreen(`large-text-${path}`, { path: `/${path}`, state: 'large-text' });
+}

@@ -1,3 +1,4 @@
+import { i18n } from '../../src/i18n';
 import { callApi } from './simulator';
 
 const toStoredValue = (state) => JSON.stringify({ state, version: 1 });
@@ -41,4 +42,15 @@ export const getAmount = (page, name) => page.getByRole('img', { name, exact: tr
 
 export async function enterPin(page, pin) {
   for (const digit of pin) await tap(page, digit);
+}
+
+/** Waits until no skeleton is on screen. */
+export function waitForContent(page) {
+  return page.waitForFunction(
+    (labels) =>
+      ![...document.querySelectorAll('[role=progressbar]')].some(({ ariaLabel }) =>
+        labels.includes(ariaLabel),
+      ),
+    ['en', 'my'].map((lng) => i18n.t('common.loading', { lng })),
+  );
 }

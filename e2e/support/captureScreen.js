@@ -1,5 +1,5 @@
 import { i18n } from '../../src/i18n';
-import { openApp } from './app';
+import { openApp, waitForContent } from './app';
 import { findAxeViolations, findRawText, findSmallTargets } from './audit';
 import { API_URL } from './environment';
 import { getTestLogin } from './simulator';
@@ -8,6 +8,7 @@ import { expect, test } from './test';
 const LANGUAGES = ['en', 'my'];
 const THEMES = ['dark', 'light'];
 const WIDTHS = [390, 320];
+const LARGE_FONT_SCALE = 1.3;
 const SETTLE_MS = 350;
 
 const PREPARE_BY_STATE = {
@@ -17,6 +18,12 @@ const PREPARE_BY_STATE = {
     before: (page) => page.route(`${API_URL}/**`, (route) => route.fulfill({ status: 502 })),
     after: waitForContent,
   },
+  'large-text': {
+    async after(page) {
+      await waitForContent(page);
+      await enlargeText(page);
+    },
+  },
   offline: {
     async after(page) {
       await waitForContent(page);
@@ -25,8 +32,14 @@ const PREPARE_BY_STATE = {
   },
 };
 
-async function waitForContent(page) {
-  await expect(page.getByRole('progressbar', { name: /^(Loading|ဖွင့်နေပါသည်)$/ })).toHaveCount(0);
+/** Imitates a phone's font scale, which a browser does not apply. */
+function enlargeText(page) {
+  return page.locator('[dir=auto]').evaluateAll((elements, scale) => {
+    for (const { style } of elements.filter((element) => element.style.lineHeight)) {
+      style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
+      style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
+    }
+  }, LARGE_FONT_SCALE);
 }
 
 async function captureVariants(page, name, language, height) {
@@ -88,12 +101,14 @@ async function captureLanguage(page, name, state, language, scene) {
  * @param {string} [scene.path] A deep-link path.
  * @param {Function} [scene.arrange] `(page)`: resolves to the signed-in subscriber, or to undefined.
  * @param {Function} [scene.act] `(page, t, subscriber)`: brings the app to the scene.
- * @param {('loading'|'error'|'offline')[]} [scene.states] Further states to capture.
+ * @param {('loading'|'error'|'offline'|'large-text')[]} [scene.states] Further states to capture.
+ * @param {string} [scene.state] Replaces the content state.
  * @param {number} [scene.height] Shows all of a long screen.
  */
 export function captureScreen(sceneName, scene = {}) {
-  for (const state of ['content', ...(scene.states ?? [])]) {
-    const name = state === 'content' ? sceneName : `${sceneName}-${state}`;
+  const { state: mainState = 'content', states = [] } = scene;
+  for (const state of [mainState, ...states]) {
+    const name = state === mainState ? sceneName : `${sceneName}-${state}`;
     test(name, async ({ context }) => {
       test.slow();
       const shotRows = [];

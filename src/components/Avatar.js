@@ -3,7 +3,7 @@ import { brand, getFillColor, getTint } from '../theme';
 import { Icon, Text } from './ui';
 
 const TONES = ['info', 'success', 'violet', 'gold'];
-const LARGE_SIZE = 64;
+const LARGE_SIZE = 52;
 
 // Hermes has no Intl.Segmenter. A Myanmar consonant keeps the signs that follow it.
 const INITIAL = /[\u1000-\u102a][\u102b-\u103e]*|[a-z]/i;
