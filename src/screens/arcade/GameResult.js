@@ -3,7 +3,7 @@ import { Artwork } from '../../components/games/Artwork';
 import { GameHero } from '../../components/games/GameHero';
 import { GameScreen } from '../../components/games/GameScreen';
 import { buildStroke, drawRoundedRect, drawSparkle } from '../../components/games/shapes';
-import { Amount, Button, Card, DetailRows, ErrorNotice, Notice } from '../../components/ui';
+import { Amount, Button, Card, Column, DetailRows, ErrorNotice, Notice } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { brand } from '../../theme';
 import { GAME_COVERS } from './gameCovers';
@@ -52,20 +52,22 @@ export function GameResult({ frame, arcade, game, settlement, playButton }) {
   const { layers, colors } = GAME_COVERS[game.id];
   return (
     <GameScreen {...frame} footer={footer} hasConfetti={hasWon}>
-      <GameHero
-        key={hasWon}
-        glowColor={hasWon ? brand.gold : colors[0]}
-        title={t(hasWon ? winTitleKey : 'arcade.gameOver')}
-      >
-        <Artwork layers={hasWon ? TROPHY_LAYERS : layers} size={130} />
-      </GameHero>
-      <Amount value={score} unit={t('arcade.points', { count: score })} justify="center" />
-      <Card>
-        <DetailRows rows={rows} />
-      </Card>
-      {play && arcade.remainingRewardCoins === 0 && (
-        <Notice message={t('arcade.dailyLimit', { limit: arcade.dailyRewardLimitCoins })} />
-      )}
+      <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
+        <GameHero
+          key={hasWon}
+          glowColor={hasWon ? brand.gold : colors[0]}
+          title={t(hasWon ? winTitleKey : 'arcade.gameOver')}
+        >
+          <Artwork layers={hasWon ? TROPHY_LAYERS : layers} size={130} />
+        </GameHero>
+        <Amount value={score} unit={t('arcade.points', { count: score })} justify="center" />
+        <Card>
+          <DetailRows rows={rows} />
+        </Card>
+        {play && arcade.remainingRewardCoins === 0 && (
+          <Notice message={t('arcade.dailyLimit', { limit: arcade.dailyRewardLimitCoins })} />
+        )}
+      </Column>
     </GameScreen>
   );
 }

@@ -43,7 +43,7 @@ export function LevelResult({ query, hunt, frame, onRestart }) {
   );
   return (
     <GameScreen {...frame} footer={footer} hasConfetti={isFound}>
-      <Column gap="xl">
+      <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
         <GameHero
           glowColor={getGemColor(gem)}
           title={t(isFound ? 'gemHunt.found' : 'gemHunt.failed', {
