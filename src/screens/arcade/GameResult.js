@@ -42,12 +42,12 @@ export function GameResult({ frame, arcade, game, settlement, playButton }) {
     </>
   );
   const rows = [
-    { label: t('arcade.bestScore'), value: formatNumber(Math.max(game.bestScore, score)) },
     play && {
       label: t('arcade.coinsWon'),
       value: formatSignedNumber(play.rewardCoins),
       tone: 'gold',
     },
+    { label: t('arcade.bestScore'), value: formatNumber(Math.max(game.bestScore, score)) },
   ];
   const { layers, colors } = GAME_COVERS[game.id];
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glow } from '../../components/games/Artwork';
 import { GameScreen } from '../../components/games/GameScreen';
@@ -18,6 +18,8 @@ import { useGemAttempt } from './useGemAttempt';
 /** How long the last dig stays in view before the result replaces the board. */
 const RESULT_DELAY_MS = 900;
 const HORIZON_HEIGHT = 180;
+/** On a shorter screen, the largest board needs the space of the gem's picture. */
+const MIN_HEIGHT_FOR_GEM = 720;
 
 function DigCounter({ attempt: { digLimit, digs } }) {
   const { t } = useFormat();
@@ -38,15 +40,18 @@ function DigCounter({ attempt: { digLimit, digs } }) {
 
 function LevelHeading({ attempt: { gem, level, digs } }) {
   const { t } = useFormat();
+  const { height } = useWindowDimensions();
   const laterHintKey = level <= LAST_GUIDED_LEVEL ? 'gemHunt.guidedHint' : 'gemHunt.holeHint';
   return (
     <Column align="center">
-      <View style={styles.halo}>
-        <Glow color={getGemColor(gem)} opacity={0.5} />
-        <Floating>
-          <Gem gem={gem} size={68} />
-        </Floating>
-      </View>
+      {height >= MIN_HEIGHT_FOR_GEM && (
+        <View style={styles.halo}>
+          <Glow color={getGemColor(gem)} opacity={0.5} />
+          <Floating>
+            <Gem gem={gem} size={68} />
+          </Floating>
+        </View>
+      )}
       <Text variant="title" align="center">
         {t(`gemHunt.gems.${gem}.name`)}
       </Text>
