@@ -1,8 +1,10 @@
+import { sql } from 'drizzle-orm';
 import { linkNumber } from '../dev/factories/links.js';
 import { createOffer } from '../dev/factories/offers.js';
 import { topUp } from '../dev/factories/subscribers.js';
 import { reportUsage } from '../dev/factories/usage.js';
 import { addDays, DAY_MS } from '../src/contract/myanmar-time.js';
+import { SUBSCRIPTION_PAGE_SIZE } from '../src/modules/advice/personal-offers.service.js';
 import { runConcurrently } from './support/concurrency.js';
 import { buildPackOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -22,6 +24,14 @@ async function createSubscriberWithHistory(dayCount, dailyUsage) {
 
 const getAdvice = async (client, query) => (await client.get('/packs/advice', query)).body.advice;
 const listOffers = async (subscriber) => (await subscriber.get('/home')).body.offers;
+
+/** Inserts subscriptions whose ids precede every random one. */
+function insertLeadingSubscriptions(subscriptionCount) {
+  return server.queryRows(sql`
+    insert into subscriptions (id, msisdn, activated_at)
+    select lpad(to_hex(index), 32, '0')::uuid, '+959652' || lpad(index::text, 6, '0'), now()
+    from generate_series(1, ${subscriptionCount}::int) as index`);
+}
 
 async function runOfferJob() {
   await server.runJob('createPersonalOffers');
@@ -162,4 +172,13 @@ describe('the daily offer job', () => {
 
     expect(await listOffers(subscriber)).toHaveLength(expectedOfferCount);
   });
+});
+
+test('the daily offer job reaches a subscriber after two full pages', async () => {
+  await insertLeadingSubscriptions(2 * SUBSCRIPTION_PAGE_SIZE);
+  const subscriber = await createSubscriberWithHistory(7, { dataMB: 400 });
+
+  await runOfferJob();
+
+  expect(await listOffers(subscriber)).toHaveLength(1);
 });

@@ -5,25 +5,24 @@ import {
   createLinkedBroadbandAccount,
   payBroadbandBill,
 } from '../dev/factories/broadband.js';
-import { createWallet } from '../dev/factories/wallets.js';
-import { saveLink } from '../src/modules/broadband/links.service.js';
-import { getAccountBalance } from '../src/modules/ledger/ledger.service.js';
+import { findLinkedAccount, saveLink } from '../src/modules/broadband/links.service.js';
+import { terminateSubscription } from '../src/modules/subscriptions/subscriptions.service.js';
 import { reverseTransaction } from '../src/modules/support/reversals.service.js';
+import { deleteUser } from '../src/modules/users/deletion.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/test-server.js';
+import { createWalletUser } from './support/wallets.js';
 
 const server = useTestServer();
 
 /** Creates a subscriber with a funded wallet and a linked account. */
 async function createCustomer({ balanceMMK = 100_000, ...accountOptions } = {}) {
-  const subscriber = await server.createSubscriber();
-  const wallet = await createWallet(server.context, subscriber, { balanceMMK });
+  const subscriber = await createWalletUser(server, { balanceMMK });
   const account = await createLinkedBroadbandAccount(server.context, subscriber, accountOptions);
   return {
     ...subscriber,
     account,
     getAccount: async () => (await subscriber.get('/broadband')).body.account,
-    getWalletBalance: () => getAccountBalance(server.context, wallet.id),
     payBill: (overrides, key) =>
       subscriber.pay('/broadband/payments', buildBillPayment(account.accountNo, overrides), key),
   };
@@ -114,6 +113,17 @@ describe('linking', () => {
     await customer.delete('/broadband/link').expect(204);
 
     expect((await customer.get('/home')).body.broadband).toBeNull();
+  });
+
+  test.each([
+    ['a termination', ({ msisdn }) => terminateSubscription(server.context, msisdn)],
+    ['an account deletion', (customer) => deleteUser(server.context, customer)],
+  ])('ends with %s', async (_, applyEvent) => {
+    const customer = await createCustomer({ balanceMMK: 0 });
+
+    await applyEvent(customer);
+
+    expect(await findLinkedAccount(server.context, customer.subscriptionId)).toBeUndefined();
   });
 
   test('ends when the account gets another contact number', async () => {
@@ -218,6 +228,28 @@ describe('a payment', () => {
     await reverseTransaction(server.context, id);
 
     expect((await customer.getAccount()).dueDate).toBe('2027-01-21');
+  });
+
+  test.each([
+    ['by an import', { dueDate: '2027-01-21', status: 'suspended' }],
+    ['by its due date', { dueDate: '2026-12-01' }],
+  ])('that staff reverse restores a suspension %s', async (_, accountOptions) => {
+    const customer = await createCustomer(accountOptions);
+    const { id } = (await customer.payBill()).body;
+
+    await reverseTransaction(server.context, id);
+
+    expect((await customer.getAccount()).status).toBe('suspended');
+  });
+
+  test('that staff reverse restores no suspension after a later payment', async () => {
+    const customer = await createCustomer({ status: 'suspended' });
+    const { id } = (await customer.payBill()).body;
+    await customer.payBill();
+
+    await reverseTransaction(server.context, id);
+
+    expect((await customer.getAccount()).status).toBe('active');
   });
 
   test('survives an import of an older row', async () => {

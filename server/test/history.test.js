@@ -1,5 +1,8 @@
 import { linkNumber } from '../dev/factories/links.js';
 import { borrowCredit, buildUsageRecord, reportUsage } from '../dev/factories/usage.js';
+import { addDays } from '../src/contract/myanmar-time.js';
+import { terminateSubscription } from '../src/modules/subscriptions/subscriptions.service.js';
+import { reverseTransaction } from '../src/modules/support/reversals.service.js';
 import { ingestUsageRecords } from '../src/modules/usage/usage-records.service.js';
 import { buildPackOrder, createVoucherOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -122,4 +125,53 @@ test("a day sums its batches and the main balance's packs", async () => {
   const { items } = (await subscriber.get('/usage')).body;
 
   expect(items.at(-1)).toMatchObject({ dataMB: 510, chargedMMK: 50, packsMMK: 300 });
+});
+
+test("a reversed pack is not in its day's spend", async () => {
+  const subscriber = await server.createSubscriber({ mainMMK: 2000 });
+  await subscriber.pay('/packs/purchase', buildPackOrder('daily-500'));
+  const { body: receipt } = await subscriber.pay('/packs/purchase', buildPackOrder('weekly-3'));
+
+  await reverseTransaction(server.context, receipt.id);
+
+  expect((await subscriber.get('/usage')).body.items.at(-1).packsMMK).toBe(300);
+});
+
+test('a reversed charge is not in the spend of the day on which its usage occurred', async () => {
+  const subscriber = await server.createSubscriber({ mainMMK: 1000 });
+  const occurredAt = addDays(server.clock.now(), -1);
+  await reportUsage(server.context, subscriber, { dataMB: 10, occurredAt });
+  const [charge] = (await getHistory(subscriber)).items;
+
+  await reverseTransaction(server.context, charge.id);
+
+  expect((await subscriber.get('/usage')).body.items.slice(-2)).toMatchObject([
+    { dataMB: 10, chargedMMK: 0 },
+    { dataMB: 0, chargedMMK: 0 },
+  ]);
+});
+
+describe("a number's next holder", () => {
+  let formerCharge;
+  let nextHolder;
+
+  beforeEach(async () => {
+    const formerHolder = await server.createSubscriber({ mainMMK: 1000 });
+    await chargeMessages(formerHolder, 1);
+    [formerCharge] = (await getHistory(formerHolder)).items;
+    await terminateSubscription(server.context, formerHolder.msisdn);
+    nextHolder = await server.createSubscriber({ msisdn: formerHolder.msisdn });
+  });
+
+  test('has an empty history', async () => {
+    expect((await getHistory(nextHolder)).items).toEqual([]);
+  });
+
+  test('has no usage', async () => {
+    expect((await nextHolder.get('/usage')).body.items.at(-1).sms).toBe(0);
+  });
+
+  test("cannot open the former holder's receipt", async () => {
+    expect((await nextHolder.get(`/transactions/${formerCharge.id}`)).status).toBe(404);
+  });
 });

@@ -1,6 +1,8 @@
 import { createFreeNumber, createHeldNumber } from '../dev/factories/sim-orders.js';
 import { HOUR_MS } from '../src/contract/myanmar-time.js';
 import { saveNumbers } from '../src/modules/numbers/inventory.service.js';
+import { terminateSubscription } from '../src/modules/subscriptions/subscriptions.service.js';
+import { deleteUser } from '../src/modules/users/deletion.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -127,6 +129,18 @@ describe('a hold', () => {
     await subscriber.delete(`/number-holds/${msisdn}`).expect(204);
 
     expect(await searchMsisdns(subscriber, 'beginning', msisdn)).toEqual([msisdn]);
+  });
+
+  test.each([
+    ['a termination', ({ msisdn }) => terminateSubscription(server.context, msisdn)],
+    ['an account deletion', (holder) => deleteUser(server.context, holder)],
+  ])('frees the number after %s', async (_, applyEvent) => {
+    const [holder, other] = await runConcurrently(2, () => server.createSubscriber());
+    const msisdn = await createHeldNumber(server.context, holder);
+
+    await applyEvent(holder);
+
+    expect(await searchMsisdns(other, 'beginning', msisdn)).toEqual([msisdn]);
   });
 
   test('cannot be released by another subscriber', async () => {

@@ -1,22 +1,16 @@
 import { OFF_NET_PACKS } from '../dev/data/packs.js';
-import { createWallet, TEST_WALLET_PIN } from '../dev/factories/wallets.js';
-import { getAccountBalance } from '../src/modules/ledger/ledger.service.js';
+import { TEST_WALLET_PIN } from '../dev/factories/wallets.js';
 import { savePacks } from '../src/modules/packs/catalog.service.js';
 import { buildPackOrder, buildWalletPackOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
+import { createWalletUser } from './support/wallets.js';
 
 const server = useTestServer();
 const MPT_MSISDN = '+959421234567';
 
 beforeAll(() => savePacks(server.context, Object.values(OFF_NET_PACKS)));
 
-async function createPayer() {
-  const payer = await server.createSubscriber({ mainMMK: 5000 });
-  const wallet = await createWallet(server.context, payer, { balanceMMK: 10_000 });
-  return { ...payer, walletId: wallet.id };
-}
-
-const getWalletBalance = (payer) => getAccountBalance(server.context, payer.walletId);
+const createPayer = () => createWalletUser(server, { mainMMK: 5000, balanceMMK: 10_000 });
 
 describe('a Seinpan pack paid from the wallet', () => {
   test('debits the wallet and leaves the main balance', async () => {
@@ -24,7 +18,7 @@ describe('a Seinpan pack paid from the wallet', () => {
 
     await payer.pay('/packs/purchase', buildWalletPackOrder('weekly-3')).expect(200);
 
-    expect(await getWalletBalance(payer)).toBe(8500);
+    expect(await payer.getWalletBalance()).toBe(8500);
     expect(await payer.getBalance()).toMatchObject({ mainMMK: 5000, dataMB: 3000 });
   });
 
@@ -74,7 +68,7 @@ describe('a Seinpan pack paid from the wallet', () => {
     );
 
     expect(response.body.code).toBe(expectedCode);
-    expect(await getWalletBalance(payer)).toBe(10_000);
+    expect(await payer.getWalletBalance()).toBe(10_000);
   });
 });
 
@@ -111,7 +105,7 @@ describe("another operator's pack", () => {
 
     await server.runQueuedJobs();
 
-    expect(await getWalletBalance(payer)).toBe(10_000);
+    expect(await payer.getWalletBalance()).toBe(10_000);
   });
 
   test.each(['atom-data-2', 'weekly-3'])('%s is not sold to an MPT number', async (packId) => {

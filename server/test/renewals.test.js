@@ -5,6 +5,7 @@ import { savePacks } from '../src/modules/packs/catalog.service.js';
 import { listRenewals as listStoredRenewals } from '../src/modules/renewals/renewals.service.js';
 import { terminateSubscription } from '../src/modules/subscriptions/subscriptions.service.js';
 import { reverseTransaction } from '../src/modules/support/reversals.service.js';
+import { deleteUser } from '../src/modules/users/deletion.service.js';
 import { runConcurrently } from './support/concurrency.js';
 import { buildPackOrder, buildWalletPackOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -239,10 +240,13 @@ describe('cancelling', () => {
     expect(await listRenewals(subscriber)).toEqual([]);
   });
 
-  test('follows a termination', async () => {
+  test.each([
+    ['a termination', ({ msisdn }) => terminateSubscription(server.context, msisdn)],
+    ['an account deletion', (subscriber) => deleteUser(server.context, subscriber)],
+  ])('follows %s', async (_, applyEvent) => {
     const subscriber = await createRenewingSubscriber();
 
-    await terminateSubscription(server.context, subscriber.msisdn);
+    await applyEvent(subscriber);
 
     expect(await listStoredRenewals(server.context, subscriber.subscriptionId)).toEqual([]);
   });

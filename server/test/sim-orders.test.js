@@ -5,7 +5,7 @@ import {
   createHeldNumber,
   createSimOrder,
 } from '../dev/factories/sim-orders.js';
-import { TEST_WALLET_PIN, createWallet } from '../dev/factories/wallets.js';
+import { TEST_WALLET_PIN } from '../dev/factories/wallets.js';
 import { DAY_MS, HOUR_MS } from '../src/contract/myanmar-time.js';
 import { saveDeliveryAreas } from '../src/modules/delivery-areas/delivery-areas.service.js';
 import { getAccountBalance } from '../src/modules/ledger/ledger.service.js';
@@ -13,6 +13,7 @@ import { terminateSubscription } from '../src/modules/subscriptions/subscription
 import { deleteUser } from '../src/modules/users/deletion.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/test-server.js';
+import { createWalletUser } from './support/wallets.js';
 
 const server = useTestServer();
 
@@ -24,12 +25,6 @@ beforeAll(async () => {
   await saveDeliveryAreas(server.context, DELIVERY_AREAS);
   admin = await server.createStaffClient('admin');
 });
-
-async function createWalletHolder(balanceMMK) {
-  const subscriber = await server.createSubscriber();
-  const wallet = await createWallet(server.context, subscriber, { balanceMMK });
-  return { ...subscriber, getWalletBalance: () => getAccountBalance(server.context, wallet.id) };
-}
 
 async function setStatuses(orderId, statuses) {
   for (const status of statuses) {
@@ -50,7 +45,7 @@ describe('placing an order', () => {
   });
 
   test('debits the wallet once for a repeated key', async () => {
-    const subscriber = await createWalletHolder(5000);
+    const subscriber = await createWalletUser(server, { balanceMMK: 5000 });
     const key = randomUUID();
 
     await runConcurrently(3, () =>
@@ -62,7 +57,7 @@ describe('placing an order', () => {
   });
 
   test('keeps the hold when the wallet cannot pay', async () => {
-    const subscriber = await createWalletHolder(1000);
+    const subscriber = await createWalletUser(server, { balanceMMK: 1000 });
     const reservedMsisdn = await createHeldNumber(server.context, subscriber);
     const request = buildSimOrderRequest({ ...WALLET_PAYMENT, reservedMsisdn });
 
@@ -189,7 +184,7 @@ describe('progress', () => {
 
 describe('cancelling', () => {
   test('refunds the wallet once for concurrent requests', async () => {
-    const subscriber = await createWalletHolder(5000);
+    const subscriber = await createWalletUser(server, { balanceMMK: 5000 });
     const orderId = await createSimOrder(server.context, subscriber, WALLET_PAYMENT);
 
     const responses = await runConcurrently(5, () =>
@@ -201,7 +196,7 @@ describe('cancelling', () => {
   });
 
   test('pays nothing out for a cash order', async () => {
-    const subscriber = await createWalletHolder(5000);
+    const subscriber = await createWalletUser(server, { balanceMMK: 5000 });
     const orderId = await createSimOrder(server.context, subscriber);
 
     await subscriber.post(`/sim-orders/${orderId}/cancel`).expect(200);
@@ -230,7 +225,7 @@ describe('cancelling', () => {
   });
 
   test('by staff refunds a failed delivery', async () => {
-    const subscriber = await createWalletHolder(5000);
+    const subscriber = await createWalletUser(server, { balanceMMK: 5000 });
     const orderId = await createSimOrder(server.context, subscriber, WALLET_PAYMENT);
 
     await setStatuses(orderId, ['packed', 'shipped', 'cancelled']);
@@ -240,12 +235,12 @@ describe('cancelling', () => {
 });
 
 test('terminating the number refunds its unshipped order', async () => {
-  const subscriber = await createWalletHolder(5000);
+  const subscriber = await createWalletUser(server, { balanceMMK: 5000 });
   await createSimOrder(server.context, subscriber, WALLET_PAYMENT);
 
   await terminateSubscription(server.context, subscriber.msisdn);
 
-  expect(await subscriber.getWalletBalance()).toBe(5000);
+  expect(await getAccountBalance(server.context, subscriber.walletId)).toBe(5000);
 });
 
 describe('deleting the account', () => {

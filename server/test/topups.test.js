@@ -1,4 +1,5 @@
-import { HOUR_MS } from '../src/contract/myanmar-time.js';
+import { linkNumber } from '../dev/factories/links.js';
+import { DAY_MS, HOUR_MS } from '../src/contract/myanmar-time.js';
 import { reverseTransaction } from '../src/modules/support/reversals.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { createVoucherOrder } from './support/orders.js';
@@ -28,6 +29,16 @@ test('a top-up makes the main balance valid for 180 days', async () => {
   expect((await subscriber.getBalance()).expiresAt).toBe('2027-07-10T03:00:00.000Z');
 });
 
+test('a top-up makes an expired balance spendable again', async () => {
+  const { msisdn } = await server.createSubscriber({ mainMMK: 5000 });
+  server.clock.advance(180 * DAY_MS);
+  const subscriber = await server.createSubscriber({ msisdn });
+
+  await subscriber.pay('/topups', await createVoucherOrder(server, 1000));
+
+  expect(await subscriber.getBalance()).toMatchObject({ mainMMK: 6000, isExpired: false });
+});
+
 test('one of 50 subscribers who race for a card redeems it', async () => {
   const subscribers = await runConcurrently(50, () => server.createSubscriber());
   const order = await createVoucherOrder(server, 5000);
@@ -50,6 +61,17 @@ test("a receipt for another subscriber's number has no balance", async () => {
 
   expect(response.body).not.toHaveProperty('mainBalanceMMK');
   expect((await recipient.getBalance()).mainMMK).toBe(8000);
+});
+
+test('a receipt for a linked number has its balance', async () => {
+  const owner = await server.createSubscriber();
+  const holder = await server.createSubscriber({ mainMMK: 7000 });
+  await linkNumber(server.context, owner, holder, 'Mother');
+  const order = await createVoucherOrder(server, 1000, { msisdn: holder.msisdn });
+
+  const response = await owner.pay('/topups', order);
+
+  expect(response.body.mainBalanceMMK).toBe(8000);
 });
 
 test("a card that is refused for another operator's number stays unused", async () => {

@@ -155,3 +155,15 @@ describe('a cash-out', () => {
     await expect(reversal).rejects.toMatchObject({ code: 'CASH_IRREVERSIBLE' });
   });
 });
+
+test("a cash-out that is refunded after midnight does not raise the new day's limit", async () => {
+  const recipient = await createWalletUser(server);
+  server.clock.set('2027-01-11T17:29:00Z');
+  const cashOut = await user.startCashOut(20_000);
+  server.clock.set('2027-01-11T17:30:00Z');
+  await user.sendMoney(recipient, 5000).expect(200);
+
+  await user.post(`/wallet/cash-outs/${cashOut.id}/cancel`).expect(200);
+
+  expect((await user.getWallet()).remainingDailyLimitMMK).toBe(995_000);
+});

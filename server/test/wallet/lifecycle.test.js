@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { TEST_NRC_DIGITS, TEST_WALLET_PIN, createWallet } from '../../dev/factories/wallets.js';
-import { DAY_MS } from '../../src/contract/myanmar-time.js';
+import { DAY_MS, HOUR_MS } from '../../src/contract/myanmar-time.js';
 import { completeOtp } from '../support/codes.js';
 import { useTestServer } from '../support/test-server.js';
 import { createWalletUser, requestCode } from '../support/wallets.js';
@@ -31,6 +31,18 @@ describe('a SIM swap', () => {
     const response = await client.pay('/topups', ORDER);
 
     expect(response.body).toMatchObject({ code: 'WALLET_BLOCKED', retryAfter: 86_400 });
+  });
+
+  test('blocks a wallet that is opened after it', async () => {
+    const subscriber = await server.createSubscriber();
+    await network.post(`/network/subscribers/${subscriber.msisdn}/sim-swaps`);
+    server.clock.advance(HOUR_MS);
+    await createWallet(server.context, subscriber, { balanceMMK: 5000 });
+    const client = await signInAgain(subscriber);
+
+    const response = await client.pay('/topups', ORDER);
+
+    expect(response.body).toMatchObject({ code: 'WALLET_BLOCKED', retryAfter: 82_800 });
   });
 
   test('stops blocking after 24 hours', async () => {
@@ -79,6 +91,19 @@ describe("a terminated number's wallet", () => {
   test('is not paid out against other NRC digits', async () => {
     expect((await payOut('999000')).body.code).toBe('NRC_INCORRECT');
   });
+});
+
+test('a payout includes a cash-out that was pending at the termination', async () => {
+  const admin = await server.createStaffClient('admin');
+  await user.startCashOut(3000);
+  await network.delete(`/network/subscribers/${user.msisdn}`);
+
+  const response = await admin.pay('/admin/wallet-payouts', {
+    msisdn: user.msisdn,
+    nrcDigits: TEST_NRC_DIGITS,
+  });
+
+  expect(response.body.amountMMK).toBe(8000);
 });
 
 describe('account deletion', () => {

@@ -38,7 +38,7 @@ describe('wrong PINs', () => {
     expect([response.status, response.body.retryAfter]).toEqual([423, 86_400]);
   });
 
-  test('are forgotten after a correct one', async () => {
+  test('are no longer counted after a correct one', async () => {
     const user = await createWalletUser(server);
     await enterWrongPins(user, 2);
 
@@ -147,6 +147,17 @@ describe('a PIN reset', () => {
     const response = await user.post('/wallet/pin-reset', body);
 
     expect(response.body).toMatchObject({ code: 'NRC_LOCKED', retryAfter: 86_400 });
+  });
+
+  test('is possible again once staff correct the NRC digits that locked it', async () => {
+    const agent = await server.createStaffClient('agent');
+    const correctedBody = { ...body, nrcDigits: '700123' };
+    await runConcurrently(3, () => user.post('/wallet/pin-reset', correctedBody));
+    await agent.put(`/admin/wallets/${user.msisdn}/nrc`, { nrcDigits: '700123' }).expect(204);
+
+    const response = await user.post('/wallet/pin-reset', correctedBody);
+
+    expect(response.status).toBe(200);
   });
 
   test('accepts the NRC digits that staff corrected', async () => {

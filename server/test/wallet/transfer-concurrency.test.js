@@ -1,45 +1,20 @@
 import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { lockAccounts } from '../../src/modules/ledger/ledger.service.js';
-import { runTransaction } from '../../src/shared/db/database.js';
 import { countOutcomes, runConcurrently } from '../support/concurrency.js';
+import { runOverlapping } from '../support/locks.js';
 import { useTestServer } from '../support/test-server.js';
-import { waitUntil } from '../support/wait-until.js';
 import { createWalletUser } from '../support/wallets.js';
 
 const server = useTestServer();
 
 const TIMEOUT_MS = 240_000;
 
-async function countLockWaits() {
-  const [{ waitCount }] = await server.queryRows(sql`
-    select count(*)::int as "waitCount" from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`);
-  return waitCount;
-}
-
-/**
- * PIN comparisons run one at a time, which spaces requests out. This holds the wallets of `users`
- * locked until every request is inside its transaction, and resolves to the responses.
- */
-async function runOverlapping(users, requestCount, send) {
-  const { responses } = await runTransaction(server.context, async (context) => {
-    await lockAccounts(
-      context,
-      users.map(({ walletId }) => walletId),
-    );
-    const responses = runConcurrently(requestCount, send);
-    await waitUntil(async () => (await countLockWaits()) === requestCount);
-    return { responses };
-  });
-  return responses;
-}
-
 test('overlapping transfers cannot pass 1,000,000 MMK a day', async () => {
   const users = await runConcurrently(2, () => createWalletUser(server, { balanceMMK: 2_000_000 }));
   const [sender, recipient] = users;
+  const sendTransfer = () => sender.sendMoney(recipient, 300_000);
 
-  const responses = await runOverlapping(users, 6, () => sender.sendMoney(recipient, 300_000));
+  const responses = await runOverlapping(server, users, Array(6).fill(sendTransfer));
 
   expect(countOutcomes(responses)).toEqual({ OK: 3, WALLET_DAILY_LIMIT: 3 });
   expect(await sender.getWalletBalance()).toBe(1_100_000);
@@ -47,10 +22,12 @@ test('overlapping transfers cannot pass 1,000,000 MMK a day', async () => {
 
 test('overlapping opposite transfers all succeed', async () => {
   const users = await runConcurrently(2, () => createWalletUser(server));
-
-  const responses = await runOverlapping(users, 6, (index) =>
-    users[index % 2].sendMoney(users[(index + 1) % 2], 100),
+  const requestSenders = Array.from(
+    { length: 6 },
+    (_, index) => () => users[index % 2].sendMoney(users[(index + 1) % 2], 100),
   );
+
+  const responses = await runOverlapping(server, users, requestSenders);
 
   expect(countOutcomes(responses)).toEqual({ OK: 6 });
 });

@@ -7,10 +7,11 @@ import { findUser } from '../users/users.service.js';
 import { findCheapestCoveringPack } from './pack-fit.js';
 import { findUsageProfile } from './usage-profile.service.js';
 
+export const SUBSCRIPTION_PAGE_SIZE = 200;
+
 const DISCOUNT_PERCENT = 20;
 const PRICE_STEP_MMK = 100;
 const MIN_PACK_VALIDITY_DAYS = 7;
-const SUBSCRIPTION_PAGE_SIZE = 200;
 
 const AMOUNT_FIELD_BY_TYPE = { data: 'dataMB', voice: 'voiceMin' };
 
