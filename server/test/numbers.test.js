@@ -20,21 +20,25 @@ async function searchMsisdns(subscriber, matchType, pattern) {
 }
 
 describe('a search', () => {
-  const [BEGINS, CONTAINS, ENDS] = ['+959657123400', '+959658123499', '+959658991234'];
+  const [PREFIX_MATCH, INFIX_MATCH, SUFFIX_MATCH] = [
+    '+959657123400',
+    '+959658123499',
+    '+959658991234',
+  ];
   let subscriber;
 
   beforeAll(async () => {
     subscriber = await server.createSubscriber();
-    await saveMsisdns([BEGINS, CONTAINS, ENDS]);
+    await saveMsisdns([PREFIX_MATCH, INFIX_MATCH, SUFFIX_MATCH]);
   });
 
   test.each([
-    ['ending', '1234', [ENDS]],
-    ['ending', '၁၂ ၃၄', [ENDS]],
-    ['beginning', '657', [BEGINS]],
-    ['beginning', '09-657', [BEGINS]],
-    ['beginning', '+959 657 123 400', [BEGINS]],
-    ['containing', '1234', [BEGINS, CONTAINS, ENDS]],
+    ['ending', '1234', [SUFFIX_MATCH]],
+    ['ending', '၁၂ ၃၄', [SUFFIX_MATCH]],
+    ['beginning', '657', [PREFIX_MATCH]],
+    ['beginning', '09-657', [PREFIX_MATCH]],
+    ['beginning', '+959 657 123 400', [PREFIX_MATCH]],
+    ['containing', '1234', [PREFIX_MATCH, INFIX_MATCH, SUFFIX_MATCH]],
     ['containing', '959', []],
   ])('%s %s finds %j', async (matchType, pattern, expectedMsisdns) => {
     expect(await searchMsisdns(subscriber, matchType, pattern)).toEqual(expectedMsisdns);

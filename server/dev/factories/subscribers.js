@@ -19,7 +19,7 @@ export const DEVICE_NAME = 'Galaxy A05';
 
 export const buildPayment = (actor) => buildInternalPayment(actor.subscriptionId, randomUUID());
 
-export async function findUnusedMsisdn(context) {
+async function findUnusedMsisdn(context) {
   const msisdn = `+959651${generateDigits(6)}`;
   return (await findActiveSubscription(context, msisdn)) ? findUnusedMsisdn(context) : msisdn;
 }
@@ -31,8 +31,8 @@ export async function createVoucherPin(context, valueMMK) {
 
 /** Tops up the actor's own number with as many cards as `amountMMK` takes. */
 export async function topUp(context, actor, amountMMK) {
-  for (let leftMMK = amountMMK; leftMMK > 0; leftMMK -= TOPUP_RANGE_MMK.max) {
-    const voucherPin = await createVoucherPin(context, Math.min(leftMMK, TOPUP_RANGE_MMK.max));
+  for (let remainingMMK = amountMMK; remainingMMK > 0; remainingMMK -= TOPUP_RANGE_MMK.max) {
+    const voucherPin = await createVoucherPin(context, Math.min(remainingMMK, TOPUP_RANGE_MMK.max));
     await topUpByVoucher(context, buildPayment(actor), { msisdn: actor.msisdn, voucherPin });
   }
 }

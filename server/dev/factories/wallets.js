@@ -13,8 +13,8 @@ export const buildStaffPayment = () => buildInternalPayment(randomUUID(), random
 
 /** Pays cash in with as many deposits as `amountMMK` takes. */
 export async function fundWallet(context, msisdn, amountMMK) {
-  for (let leftMMK = amountMMK; leftMMK > 0; leftMMK -= MAX_DEPOSIT_MMK) {
-    const deposit = { msisdn, amountMMK: Math.min(leftMMK, MAX_DEPOSIT_MMK) };
+  for (let remainingMMK = amountMMK; remainingMMK > 0; remainingMMK -= MAX_DEPOSIT_MMK) {
+    const deposit = { msisdn, amountMMK: Math.min(remainingMMK, MAX_DEPOSIT_MMK) };
     await depositCash(context, buildStaffPayment(), deposit);
   }
 }

@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { addMilliseconds } from '../../../src/contract/myanmar-time.js';
 import { createPersonalOffers } from '../../../src/modules/advice/personal-offers.service.js';
 import { msisdnField } from '../../../src/modules/operators/operators.dto.js';
-import { MAX_PRICE_MMK } from '../../../src/modules/packs/packs.dto.js';
 import {
   NOTICE_PERIOD_MS,
   processRenewal,
 } from '../../../src/modules/renewals/due-renewals.service.js';
 import { getActiveSubscription } from '../../../src/modules/subscriptions/subscriptions.service.js';
-import { integerField } from '../../../src/shared/http/fields.js';
+import { priceField } from '../../../src/modules/transactions/prices.dto.js';
 import { SEINPAN_PACKS } from '../../data/packs.js';
 import { TEST_LOGINS } from '../../data/test-logins.js';
 import { createOffer } from '../../factories/offers.js';
@@ -38,7 +37,7 @@ export default {
       schema: z.object({
         msisdn: msisdnField(),
         packId: z.enum(Object.keys(SEINPAN_PACKS)),
-        priceMMK: integerField({ min: 1, max: MAX_PRICE_MMK }),
+        priceMMK: priceField(),
       }),
       async run(context, { msisdn, ...draft }) {
         const { id } = await getActiveSubscription(context, msisdn);

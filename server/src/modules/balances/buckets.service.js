@@ -1,5 +1,4 @@
 import { addDays } from '../../contract/myanmar-time.js';
-import { lockAccounts } from '../ledger/ledger.service.js';
 import * as repository from './balances.repository.js';
 
 /** An expired bucket still pays for usage that the network reports late. */
@@ -45,11 +44,13 @@ export async function saveRemainingAmounts(context, buckets) {
   await repository.updateRemainingAmounts(context.db, rows);
 }
 
-/** Removes what remains of the pack or prize that `transaction` granted. */
+/**
+ * Removes what remains of the pack or prize that `transaction` granted. It does not lock the main
+ * account: the caller may hold a wallet's lock, and accounts are locked together in id order.
+ */
 export async function revokeBuckets(context, { id, subscriptionId }) {
   if (!subscriptionId) return;
 
-  await lockAccounts(context, [subscriptionId]);
   await repository.deleteTransactionBuckets(context.db, subscriptionId, id);
 }
 

@@ -1,7 +1,9 @@
+import { addDays, parseMyanmarDate, toMyanmarDate } from '../../contract/myanmar-time.js';
 import { PAGE_SIZE } from '../../shared/http/paging.js';
+import { lockAccounts } from '../ledger/ledger.service.js';
 import { assertExpectedPrice, executePayment } from '../payments/payments.service.js';
 import { authorizeWalletDebit, debitWallet } from '../wallet/wallet-debit.service.js';
-import { SERVICE_DAYS_PER_PAYMENT, getNextDueDate } from './accounts.service.js';
+import { SERVICE_DAYS_PER_PAYMENT, getAccountStatus, getNextDueDate } from './accounts.service.js';
 import { broadbandErrors } from './broadband.errors.js';
 import * as repository from './broadband.repository.js';
 import { getLinkedAccount } from './links.service.js';
@@ -19,6 +21,8 @@ export function payBill(context, actor, payment, { accountNo, expectedPriceMMK, 
   return executePayment(context, payment, {
     authorize: (context) => authorizeWalletDebit(context, actor, walletPin),
     async perform(context, wallet) {
+      // A reversal also locks the wallet first; the same order prevents deadlocks.
+      await lockAccounts(context, [wallet.id]);
       const account = await lockLinkedAccount(context, actor.subscriptionId, accountNo);
       const { plan, planMy, priceMMK: amountMMK } = account;
       assertExpectedPrice(amountMMK, expectedPriceMMK);
@@ -34,6 +38,7 @@ export function payBill(context, actor, payment, { accountNo, expectedPriceMMK, 
         payerSubscriptionId: actor.subscriptionId,
         amountMMK,
         dueDate,
+        wasSuspended: getAccountStatus(account, now) === 'suspended',
         createdAt: now,
       });
       return {
@@ -52,9 +57,15 @@ export async function listBillPayments(context, subscriptionId, cursor) {
   return repository.selectPayments(context.db, { accountNo, cursor, limit: PAGE_SIZE + 1 });
 }
 
-/** Takes back the days that a reversed payment added. */
-export async function revokePaidDays(context, { id, kind }) {
+/** Takes back a reversed payment's days, and restores the suspension that it lifted. */
+export async function revokeBillPayment(context, { id, kind }) {
   if (kind !== 'broadband') return;
-  const { accountNo } = await repository.updatePaymentAsReversed(context.db, id);
-  await repository.subtractServiceDays(context.db, accountNo, SERVICE_DAYS_PER_PAYMENT);
+  const payment = await repository.updatePaymentAsReversed(context.db, id);
+  const { accountNo } = payment;
+  const account = await repository.selectAccountForUpdate(context.db, { accountNo });
+  const isLatestPayment = account.dueDate === payment.dueDate;
+  await repository.updateAccount(context.db, accountNo, {
+    dueDate: toMyanmarDate(addDays(parseMyanmarDate(account.dueDate), -SERVICE_DAYS_PER_PAYMENT)),
+    isSuspended: account.isSuspended || (payment.wasSuspended && isLatestPayment),
+  });
 }

@@ -10,18 +10,18 @@ import {
 import { cursorField } from '../../shared/http/paging.js';
 import { msisdnField } from '../operators/operators.dto.js';
 import { otpCodeField, otpSentDto } from '../otp/otp.dto.js';
+import { expectedPriceField, priceField } from '../transactions/prices.dto.js';
 import { transactionDto } from '../transactions/transactions.dto.js';
 import { walletPinField } from '../wallet/wallet.dto.js';
 import { SERVICE_DAYS_PER_PAYMENT, getAccountStatus, getNextDueDate } from './accounts.service.js';
 import { broadbandErrors } from './broadband.errors.js';
 
-const MAX_PRICE_MMK = 1_000_000;
 const MAX_SPEED_MBPS = 100_000;
 
 const statusField = () => z.enum(['active', 'suspended']);
 
 /** An account number as typed, in upper case and without separators. */
-export function accountNoField() {
+function accountNoField() {
   return numericTextField().transform((text, zodContext) => {
     const accountNo = normalizeDigits(text).toUpperCase();
     if (/^[A-Z\d]{4,20}$/.test(accountNo)) return accountNo;
@@ -34,7 +34,7 @@ export const accountNoInput = z.strictObject({ accountNo: accountNoField() });
 export const linkBody = accountNoInput.extend({ code: otpCodeField() });
 
 export const billPaymentBody = accountNoInput.extend({
-  expectedPriceMMK: integerField({ min: 0, max: MAX_PRICE_MMK }),
+  expectedPriceMMK: expectedPriceField(),
   walletPin: walletPinField(),
 });
 
@@ -45,7 +45,7 @@ export const accountImportRow = z.object({
   plan: textField({ maxLength: 60 }),
   planMy: textField({ maxLength: 60 }),
   speedMbps: integerField({ min: 1, max: MAX_SPEED_MBPS }),
-  priceMMK: integerField({ min: 1, max: MAX_PRICE_MMK }),
+  priceMMK: priceField(),
   contactMsisdn: msisdnField(),
   dueDate: numericTextField()
     .transform(toAsciiDigits)

@@ -1,5 +1,5 @@
 import { saveAccounts } from './accounts.service.js';
-import { revokePaidDays } from './bills.service.js';
+import { revokeBillPayment } from './bills.service.js';
 import { accountImportRow, accountSummaryDto, presentAccountSummary } from './broadband.dto.js';
 import { broadbandRoutes } from './broadband.routes.js';
 import { findLinkedAccount, unlinkAccount } from './links.service.js';
@@ -26,7 +26,7 @@ export default {
   listeners: {
     'subscription.terminated': (context, { subscription }) =>
       unlinkAccount(context, subscription.id),
-    'transaction.reversed': (context, { transaction }) => revokePaidDays(context, transaction),
+    'transaction.reversed': (context, { transaction }) => revokeBillPayment(context, transaction),
     'user.deleting': (context, { actor }) => unlinkAccount(context, actor.subscriptionId),
   },
 };

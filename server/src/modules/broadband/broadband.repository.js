@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, lt, max, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, max } from 'drizzle-orm';
 import {
   matchesBatchKey,
   param,
@@ -49,12 +49,6 @@ export const selectLinkedAccount = prepareBatchRowQuery('subscriptionId', (db) =
 
 export async function updateAccount(db, accountNo, values) {
   await db.update(broadbandAccounts).set(values).where(eq(broadbandAccounts.accountNo, accountNo));
-}
-
-export async function subtractServiceDays(db, accountNo, dayCount) {
-  await updateAccount(db, accountNo, {
-    dueDate: sql`${broadbandAccounts.dueDate} - ${dayCount}::integer`,
-  });
 }
 
 export function upsertAccounts(db, rows) {

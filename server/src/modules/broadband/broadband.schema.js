@@ -39,6 +39,8 @@ export const broadbandPayments = pgTable(
     amountMMK: moneyColumn('amount_mmk').notNull(),
     // The due date that the payment set.
     dueDate: date().notNull(),
+    // The account's status before the payment.
+    wasSuspended: boolean().notNull().default(false),
     isReversed: boolean().notNull().default(false),
     createdAt: timeColumn().notNull(),
   },

@@ -107,6 +107,12 @@ export async function cancelCashOut(context, { subscriptionId }, id) {
   return transaction;
 }
 
+/** Refunds the subscription's cash-out, if it has one, without waiting for its expiry. */
+export async function refundPendingCashOut(context, subscriptionId) {
+  const cashOut = await repository.selectCashOut(context.db, subscriptionId);
+  if (cashOut) await refundCashOut(context, cashOut);
+}
+
 export async function refundExpiredCashOuts(context) {
   for (const cashOut of await repository.selectExpiredCashOuts(context.db, context.clock.now())) {
     await refundCashOut(context, cashOut);

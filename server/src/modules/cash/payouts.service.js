@@ -3,6 +3,7 @@ import { executePayment } from '../payments/payments.service.js';
 import { verifyNrcDigits } from '../wallet/nrc.service.js';
 import { debitWallet } from '../wallet/wallet-debit.service.js';
 import { listTerminatedWallets } from '../wallet/wallet.service.js';
+import { refundPendingCashOut } from './cash-outs.service.js';
 import { cashErrors } from './cash.errors.js';
 import { STORE_CASH } from './deposits.service.js';
 
@@ -19,6 +20,7 @@ export function payOutWallet(context, payment, { msisdn, nrcDigits }) {
   return executePayment(context, payment, {
     authorize: (context) => verifyFormerHolder(context, { msisdn, nrcDigits }),
     async perform(context, wallets) {
+      for (const { subscriptionId } of wallets) await refundPendingCashOut(context, subscriptionId);
       const walletIds = wallets.map(({ id }) => id);
       const balanceById = await lockAccounts(context, walletIds);
       const wallet = wallets.find(({ id }) => balanceById.get(id) > 0);

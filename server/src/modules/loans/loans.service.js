@@ -92,8 +92,8 @@ export function takeLoan(context, payment, amountMMK) {
 }
 
 /**
- * Takes the debt from a main balance that a top-up has just credited and locked, as far as that
- * balance reaches. Resolves to the fields for the top-up's receipt.
+ * Debits the debt, up to the whole balance, from a main balance that a top-up has just credited and
+ * locked. Resolves to the fields for the top-up's receipt.
  */
 export async function recoverLoan(context, { transactionId, subscription }) {
   const subscriptionId = subscription.id;

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { idField, integerField, rejectField, timeField } from '../../shared/http/fields.js';
 import { msisdnField } from '../operators/operators.dto.js';
 import { ON_NET_OPERATOR, OPERATORS } from '../operators/operators.service.js';
+import { expectedPriceField } from '../transactions/prices.dto.js';
 import { transactionDto } from '../transactions/transactions.dto.js';
 import { walletPinField } from '../wallet/wallet.dto.js';
 import { PACK_BUILDER } from './custom-packs.service.js';
 import { packErrors } from './packs.errors.js';
 
-export const MAX_PRICE_MMK = 1_000_000;
 const VALIDITY_DAYS = PACK_BUILDER.pricing.validityRates.map((rate) => rate.validityDays);
 
 export const packIdField = () =>
@@ -39,7 +39,7 @@ const orderShape = {
   packId: packIdField().optional(),
   offerId: idField().optional(),
   customPack: customPackBody.optional(),
-  expectedPriceMMK: integerField({ min: 0, max: MAX_PRICE_MMK }),
+  expectedPriceMMK: expectedPriceField(),
   autoRenew: z.boolean().optional(),
 };
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { integerField, textField } from '../../shared/http/fields.js';
 import { OPERATORS } from '../operators/operators.service.js';
+import { priceField } from '../transactions/prices.dto.js';
 import { savePacks } from './catalog.service.js';
-import { MAX_PRICE_MMK, packIdField } from './packs.dto.js';
+import { packIdField } from './packs.dto.js';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_AMOUNT = 1_000_000;
@@ -22,7 +23,7 @@ export const packImport = {
       voiceMin: amountField(),
       sms: amountField(),
       validityDays: integerField({ min: 1, max: MAX_VALIDITY_DAYS }),
-      priceMMK: integerField({ min: 1, max: MAX_PRICE_MMK }),
+      priceMMK: priceField(),
       isActive: z.stringbool().default(true),
     })
     .refine(({ dataMB, voiceMin }) => dataMB > 0 || voiceMin > 0, {

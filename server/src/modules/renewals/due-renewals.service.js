@@ -3,13 +3,12 @@ import { addMilliseconds, HOUR_MS } from '../../contract/myanmar-time.js';
 import { runTransaction } from '../../shared/db/database.js';
 import { enqueueJob } from '../../shared/jobs/queue.js';
 import { getMainValidity } from '../balances/main-balance.service.js';
-import { addInboxEntry } from '../inbox/inbox.service.js';
+import { addInboxEntryWithSms } from '../inbox/inbox.service.js';
 import { lockAccounts } from '../ledger/ledger.service.js';
 import { findPack } from '../packs/catalog.service.js';
 import { buildCustomPack } from '../packs/custom-packs.service.js';
 import { sellFromMainBalance } from '../packs/sales.service.js';
 import { buildInternalPayment, executePayment } from '../payments/payments.service.js';
-import { queueSubscriberSms } from '../sms/sms.service.js';
 import { getSubscription } from '../subscriptions/subscriptions.service.js';
 import * as repository from './renewals.repository.js';
 import { buildNoticeTexts, buildRenewedTexts, buildSkippedTexts } from './renewals.texts.js';
@@ -26,14 +25,13 @@ function getDeadlines(context) {
 }
 
 async function notifySubscriber(context, { subscriptionId, transactionId }, stage, texts) {
-  await addInboxEntry(context, {
+  await addInboxEntryWithSms(context, {
     subscriptionId,
     type: 'renewal',
     uniqueKey: `${transactionId}:${stage}`,
     link: buildScreenLink('Renewals'),
     ...texts,
   });
-  await queueSubscriberSms(context, subscriptionId, texts.body);
 }
 
 async function sendNotice(context, renewal) {

@@ -1,8 +1,7 @@
 import { buildScreenLink } from '../../contract/links.js';
 import { runTransaction } from '../../shared/db/database.js';
-import { addInboxEntry } from '../inbox/inbox.service.js';
+import { addInboxEntryWithSms } from '../inbox/inbox.service.js';
 import { releaseOrderedNumber } from '../numbers/holds.service.js';
-import { queueSubscriberSms } from '../sms/sms.service.js';
 import { refundOrder } from './order-payments.service.js';
 import { NEXT_STATUSES, UNSHIPPED_STATUSES } from './order-statuses.js';
 import { simOrderErrors } from './sim-orders.errors.js';
@@ -12,8 +11,7 @@ import { orderProgressTexts } from './sim-orders.texts.js';
 /** Tells the subscriber the order's current status, by SMS and in the inbox. */
 export async function notifyOrderProgress(context, order) {
   const { title, body } = orderProgressTexts[order.status](order);
-  await queueSubscriberSms(context, order.subscriptionId, body);
-  await addInboxEntry(context, {
+  await addInboxEntryWithSms(context, {
     subscriptionId: order.subscriptionId,
     type: 'orderProgress',
     uniqueKey: `${order.id}:${order.status}`,

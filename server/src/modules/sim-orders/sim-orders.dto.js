@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { externalIdField } from '../../shared/http/external-id-field.js';
-import { integerField, textField, timeField } from '../../shared/http/fields.js';
+import { textField, timeField } from '../../shared/http/fields.js';
 import { cursorField } from '../../shared/http/paging.js';
 import { msisdnField } from '../operators/operators.dto.js';
+import { expectedPriceField } from '../transactions/prices.dto.js';
 import { transactionDto } from '../transactions/transactions.dto.js';
 import { walletPinField } from '../wallet/wallet.dto.js';
 import { ORDER_STATUSES, UNSHIPPED_STATUSES } from './order-statuses.js';
 
 export const MAX_STREET_LENGTH = 200;
-
-const MAX_PRICE_MMK = 1_000_000;
 
 const simTypeField = () => z.enum(['standard', 'dataOnly']);
 const statusField = () => z.enum(ORDER_STATUSES);
@@ -23,7 +22,7 @@ const orderFields = z.strictObject({
     street: textField({ maxLength: MAX_STREET_LENGTH }),
   }),
   contactMsisdn: msisdnField(),
-  expectedPriceMMK: integerField({ min: 0, max: MAX_PRICE_MMK }),
+  expectedPriceMMK: expectedPriceField(),
 });
 
 export const placeOrderBody = z.discriminatedUnion('paymentSource', [

@@ -39,7 +39,7 @@ export async function getHistoryPage(
   );
 }
 
-/** Lists `{createdAt, mainChangeMMK}` of a subscription's transactions of one kind. */
+/** Lists `{createdAt, mainChangeMMK}` of a subscription's unreversed transactions of one kind. */
 export function listMainChanges(context, { subscriptionId, kind, startTime }) {
   return repository.selectMainChanges(context.db, { subscriptionId, kind, startTime });
 }

@@ -1,4 +1,5 @@
-import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, notInArray, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import {
   matchesBatchKey,
   param,
@@ -75,15 +76,27 @@ export const selectOtherNumberPage = prepareQuery((db) =>
   ),
 );
 
-export const selectMainChanges = prepareQuery((db) =>
-  db
+function buildRecentCondition(table, kind) {
+  return and(
+    eq(table.subscriptionId, param('subscriptionId')),
+    eq(table.kind, kind),
+    gte(table.createdAt, param('startTime')),
+  );
+}
+
+export const selectMainChanges = prepareQuery((db) => {
+  const reversals = alias(transactions, 'reversals');
+  const reversedIds = db
+    .select({ id: sql`(${reversals.details} ->> 'reversedTransactionId')::uuid` })
+    .from(reversals)
+    .where(buildRecentCondition(reversals, 'reversal'));
+  return db
     .select({ createdAt: transactions.createdAt, mainChangeMMK: transactions.mainChangeMMK })
     .from(transactions)
     .where(
       and(
-        eq(transactions.subscriptionId, param('subscriptionId')),
-        eq(transactions.kind, param('kind')),
-        gte(transactions.createdAt, param('startTime')),
+        buildRecentCondition(transactions, param('kind')),
+        notInArray(transactions.id, reversedIds),
       ),
-    ),
-);
+    );
+});

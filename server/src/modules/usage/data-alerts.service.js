@@ -21,7 +21,7 @@ function findAlert(account, dataBuckets) {
   return undefined;
 }
 
-/** Alerts each of the rated `accounts` whose data became low or ran out. A new pack rearms both. */
+/** Alerts each of the rated `accounts` whose data became low or reached 0, once per newest bucket. */
 export async function sendDataAlerts(context, accounts) {
   const now = context.clock.now();
   for (const account of accounts) {

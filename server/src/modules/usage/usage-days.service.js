@@ -52,6 +52,16 @@ export function addToUsageDays(context, ratedRecords) {
   return repository.incrementUsageDays(context.db, [...dayByKey.values()]);
 }
 
+/** Subtracts a reversed usage charge from its day's `chargedMMK`. The used units stay. */
+export async function subtractReversedCharge(context, transaction) {
+  const { kind, subscriptionId, amountMMK, details } = transaction;
+  if (kind !== 'usage') return;
+  const occurredAt = new Date(details.occurredAt);
+  await addToUsageDays(context, [
+    { ...EMPTY_TOTALS, subscriptionId, occurredAt, chargedMMK: -amountMMK },
+  ]);
+}
+
 export function pruneUsageDays(context) {
   const cutoffDate = toMyanmarDate(addDays(context.clock.now(), -RETENTION_DAYS));
   return repository.deleteUsageDaysBefore(context.db, cutoffDate);

@@ -37,7 +37,10 @@ export function createVoucherBatch(context, { valueMMK, voucherCount }) {
   });
 }
 
-/** Resolves to the voucher with this PIN. A match does not reset the count, or one card would. */
+/**
+ * Resolves to the voucher that has `voucherPin`. A match does not reset the failure count, since one
+ * known PIN would then allow unlimited guesses.
+ */
 export function verifyVoucherPin(context, redeemerSubscriptionId, voucherPin) {
   const policy = {
     key: `voucher:${redeemerSubscriptionId}`,

@@ -1,11 +1,9 @@
 import { buildScreenLink } from '../../contract/links.js';
-import { addInboxEntry } from '../inbox/inbox.service.js';
-import { queueSubscriberSms } from '../sms/sms.service.js';
+import { addInboxEntryWithSms } from '../inbox/inbox.service.js';
 
 /** Tells the holder of `wallet` about a credit, by SMS and in the inbox. Texts are `{en, my}`. */
 export async function announceCredit(context, { subscriptionId }, { transactionId, title, text }) {
-  await queueSubscriberSms(context, subscriptionId, text);
-  await addInboxEntry(context, {
+  await addInboxEntryWithSms(context, {
     subscriptionId,
     type: 'moneyReceived',
     uniqueKey: transactionId,

@@ -1,19 +1,16 @@
-import { HOUR_MS, addMilliseconds } from '../../contract/myanmar-time.js';
 import { runTransaction } from '../../shared/db/database.js';
 import { sendOtpBySms, verifyOtp } from '../otp/otp.service.js';
 import { queueSubscriberSms } from '../sms/sms.service.js';
-import { hashNrcDigits, verifyNrcDigits } from './nrc.service.js';
+import { hashNrcDigits, resetNrcAttempts, verifyNrcDigits } from './nrc.service.js';
 import { hashWalletPin, verifyWalletPin } from './wallet-pin.service.js';
 import * as repository from './wallet.repository.js';
-import { getWallet, getWalletByMsisdn } from './wallet.service.js';
+import { getBlockEnd, getWallet, getWalletByMsisdn } from './wallet.service.js';
 import {
   nrcCorrectedSms,
   pinChangedSms,
   pinResetCodeSms,
   unfreezeCodeSms,
 } from './wallet.texts.js';
-
-export const DEBIT_BLOCK_HOURS = 24;
 
 const PIN_RESET_OTP = { purpose: 'walletPinReset', sms: pinResetCodeSms };
 const UNFREEZE_OTP = { purpose: 'walletUnfreeze', sms: unfreezeCodeSms };
@@ -24,10 +21,6 @@ function buildOtpTarget(actor, { purpose }) {
 
 function sendWalletOtp(context, actor, otp, language) {
   return sendOtpBySms(context, buildOtpTarget(actor, otp), otp.sms[language]);
-}
-
-function getBlockEnd(context) {
-  return addMilliseconds(context.clock.now(), DEBIT_BLOCK_HOURS * HOUR_MS);
 }
 
 function updateWalletAndNotify(context, { subscriptionId }, values, smsTexts) {
@@ -55,7 +48,7 @@ export async function resetWalletPin(context, actor, { code, nrcDigits, newWalle
   await verifyNrcDigits(context, { counterKey: wallet.id, wallets: [wallet], nrcDigits });
   await verifyOtp(context, buildOtpTarget(actor, PIN_RESET_OTP), code);
   const pinHash = await hashWalletPin(context, newWalletPin);
-  const values = { pinHash, blockedUntil: getBlockEnd(context) };
+  const values = { pinHash, blockedUntil: getBlockEnd(context.clock.now()) };
   await updateWalletAndNotify(context, wallet, values, pinChangedSms);
 }
 
@@ -78,7 +71,7 @@ export async function unfreezeWallet(context, actor, { code, walletPin }) {
 
 export function blockWalletDebits(context, subscriptionId) {
   return repository.updateWallet(context.db, subscriptionId, {
-    blockedUntil: getBlockEnd(context),
+    blockedUntil: getBlockEnd(context.clock.now()),
   });
 }
 
@@ -86,4 +79,5 @@ export async function correctNrcDigits(context, msisdn, nrcDigits) {
   const wallet = await getWalletByMsisdn(context, msisdn);
   const nrcHash = hashNrcDigits(context, wallet.subscriptionId, nrcDigits);
   await updateWalletAndNotify(context, wallet, { nrcHash }, nrcCorrectedSms);
+  await resetNrcAttempts(context, wallet.id);
 }

@@ -2,9 +2,10 @@ import { DAILY_LIMIT_MMK } from './daily-limit.service.js';
 import { NRC_DIGIT_COUNT } from './nrc.service.js';
 import { closeWallet, terminateWallet } from './wallet-closure.service.js';
 import { MAX_WRONG_PINS } from './wallet-pin.service.js';
-import { DEBIT_BLOCK_HOURS, blockWalletDebits } from './wallet-security.service.js';
+import { blockWalletDebits } from './wallet-security.service.js';
 import { MAX_NAME_LENGTH, walletConfigDto } from './wallet.dto.js';
 import { walletRoutes } from './wallet.routes.js';
+import { DEBIT_BLOCK_HOURS } from './wallet.service.js';
 
 const walletConfig = {
   dailyLimitMMK: DAILY_LIMIT_MMK,

@@ -1,15 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS, addMilliseconds } from '../../contract/myanmar-time.js';
 import { runTransaction } from '../../shared/db/database.js';
 import {
   getAccountBalance,
   listTransactionEntries,
   openAccount,
 } from '../ledger/ledger.service.js';
+import { getSubscription } from '../subscriptions/subscriptions.service.js';
 import { getRemainingDailyLimit } from './daily-limit.service.js';
 import { hashNrcDigits } from './nrc.service.js';
 import { getPinStatus, hashWalletPin } from './wallet-pin.service.js';
 import { walletErrors } from './wallet.errors.js';
 import * as repository from './wallet.repository.js';
+
+export const DEBIT_BLOCK_HOURS = 24;
+
+/** Returns the end of the debit block that a PIN reset or a SIM swap at `startTime` causes. */
+export function getBlockEnd(startTime) {
+  return addMilliseconds(startTime, DEBIT_BLOCK_HOURS * HOUR_MS);
+}
 
 /** Resolves to the subscription's wallet, or to undefined if it has none or closed it. */
 export async function findWallet(context, subscriptionId) {
@@ -48,6 +57,7 @@ export async function isInWalletHistory(context, subscriptionId, transactionId) 
 
 export async function openWallet(context, actor, { name, nrcDigits, walletPin }) {
   const { subscriptionId, msisdn } = actor;
+  const { simSwappedAt } = await getSubscription(context, subscriptionId);
   const values = {
     id: randomUUID(),
     subscriptionId,
@@ -55,6 +65,7 @@ export async function openWallet(context, actor, { name, nrcDigits, walletPin })
     name,
     nrcHash: hashNrcDigits(context, subscriptionId, nrcDigits),
     pinHash: await hashWalletPin(context, walletPin),
+    blockedUntil: simSwappedAt && getBlockEnd(simSwappedAt),
     createdAt: context.clock.now(),
   };
   return runTransaction(context, async (context) => {
@@ -67,7 +78,7 @@ export async function openWallet(context, actor, { name, nrcDigits, walletPin })
   });
 }
 
-/** Returns the end of the pause that follows a PIN reset or a SIM swap, or null if none is in force. */
+/** Returns the end of the wallet's debit block, or null if none is in force. */
 export function getBlockedUntil(context, wallet) {
   return wallet.blockedUntil > context.clock.now() ? wallet.blockedUntil : null;
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "broadband_payments" ADD COLUMN "was_suspended" boolean DEFAULT false NOT NULL;
