@@ -3,6 +3,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const MAX_FULL_SIZE_LENGTH = 7;
+const MAX_NUMBER_SCALE = 1.1;
 
 /** A large number with a small unit, by default the currency. A long number is set smaller. */
 export function Amount({ value, unit, variant = 'amount', tone, color, justify }) {
@@ -25,6 +26,7 @@ export function Amount({ value, unit, variant = 'amount', tone, color, justify }
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_NUMBER_SCALE}
       >
         {text}
       </Text>
