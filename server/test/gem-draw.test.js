@@ -75,6 +75,16 @@ test('a terminated subscription takes no share', async () => {
   expect(await server.queryRows(sql`select from gem_winners`)).toEqual([]);
 });
 
+test("a subscription that is terminated between the campaign's end and the draw takes no share", async () => {
+  const player = await createPlayer(7);
+  server.clock.set('2027-01-31T17:30:00Z');
+  await terminateSubscription(server.context, player.msisdn);
+
+  await drawAndPay();
+
+  expect(await server.queryRows(sql`select from gem_winners`)).toEqual([]);
+});
+
 test('a running campaign is not drawn', async () => {
   await createPlayer(7);
   server.clock.set('2027-01-31T17:29:59Z');

@@ -1,6 +1,10 @@
+import { sql } from 'drizzle-orm';
 import { linkNumber } from '../dev/factories/links.js';
+import { recordSimSwap } from '../src/modules/subscriptions/subscriptions.service.js';
+import { runTransaction } from '../src/shared/db/database.js';
 import { completeOtp, requestOtp } from './support/codes.js';
 import { useTestServer } from './support/test-server.js';
+import { waitUntil } from './support/wait-until.js';
 
 const server = useTestServer();
 let network;
@@ -20,6 +24,23 @@ function provision(msisdn) {
 async function signIn(msisdn) {
   const { body } = await completeOtp(server, server.anonymous, { msisdn });
   return server.createClient(body.token);
+}
+
+async function hasBlockedStatement() {
+  const rows = await server.queryRows(sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
+  return rows.length > 0;
+}
+
+/** Starts `request` while a SIM swap is uncommitted, and resolves to its response. */
+async function sendDuringSimSwap(msisdn, request) {
+  let response;
+  await runTransaction(server.context, async (context) => {
+    await recordSimSwap(context, msisdn);
+    response = Promise.resolve(request);
+    await waitUntil(hasBlockedStatement);
+  });
+  return response;
 }
 
 describe.each([
@@ -63,6 +84,22 @@ describe.each([
     expect(response.body.code).toBe('SUBSCRIPTION_NOT_FOUND');
   });
 });
+
+test.each(['signIn', 'linkAccount'])(
+  "the old SIM's %s code is refused while the swap is being recorded",
+  async (purpose) => {
+    const requester = await server.createSubscriber();
+    const { msisdn } = await server.createSubscriber();
+    const code = await requestOtp(server, requester, { msisdn, purpose });
+
+    const response = await sendDuringSimSwap(
+      msisdn,
+      requester.post('/auth/otp/verify', { msisdn, purpose, code }),
+    );
+
+    expect(response.body.code).toBe('OTP_EXPIRED');
+  },
+);
 
 test('after a SIM swap, the holder signs in to the same balance', async () => {
   const { msisdn } = await server.createSubscriber({ mainMMK: 5000 });

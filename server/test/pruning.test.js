@@ -1,4 +1,5 @@
 import { DAY_MS } from '../src/contract/myanmar-time.js';
+import { completeOtp, getWrongCode, requestOtp } from './support/codes.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -31,5 +32,27 @@ describe.each([
     await server.runJob(job);
 
     expect(await countRows(table)).toBe(0);
+  });
+});
+
+describe('pruneLimits', () => {
+  test('deletes an attempt counter that has no failure', async () => {
+    const { msisdn } = await server.createSubscriber();
+    await completeOtp(server, server.anonymous, { msisdn });
+
+    await server.runJob('pruneLimits');
+
+    expect(await countRows('attempt_counters')).toBe(0);
+  });
+
+  test('keeps the count of wrong codes', async () => {
+    const { msisdn } = await server.createSubscriber();
+    const code = getWrongCode(await requestOtp(server, server.anonymous, { msisdn }));
+    await server.anonymous.post('/auth/otp/verify', { msisdn, code });
+
+    await server.runJob('pruneLimits');
+
+    const response = await server.anonymous.post('/auth/otp/verify', { msisdn, code });
+    expect(response.body.attemptsLeft).toBe(3);
   });
 });

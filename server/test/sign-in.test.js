@@ -1,6 +1,6 @@
 import { jest } from '@jest/globals';
 import { DAY_MS, MINUTE_MS } from '../src/contract/myanmar-time.js';
-import { getWrongCode } from './support/codes.js';
+import { completeOtp, getWrongCode } from './support/codes.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -79,6 +79,15 @@ describe('verifying a code', () => {
 
     const home = await server.createClient(body.token).get('/home');
     expect(home.body.msisdn).toBe(msisdn);
+  });
+
+  test('ignores the token of a session that has ended', async () => {
+    const subscriber = await server.createSubscriber();
+    await subscriber.post('/auth/sign-out').expect(204);
+
+    const response = await completeOtp(server, subscriber, { msisdn: subscriber.msisdn });
+
+    expect(response.status).toBe(200);
   });
 
   test('accepts a code once', async () => {

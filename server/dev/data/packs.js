@@ -44,7 +44,7 @@ const OFF_NET_PACK_ROWS = {
   MEC: [['mec-voice-50', 'Voice 50', 'ဖုန်းပြော 50', 0, 50, 0, 15, 1000]],
 };
 
-export function buildPack(operator, row) {
+function buildPack(operator, row) {
   const [id, name, nameMy, dataMB, voiceMin, sms, validityDays, priceMMK] = row;
   const type = getPackType({ dataMB, voiceMin });
   return { id, operator, name, nameMy, type, dataMB, voiceMin, sms, validityDays, priceMMK };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseGatewayUrl } from './gateway-url.js';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
@@ -7,22 +8,13 @@ const responseSchema = z.object({
   status: z.enum(['pending', 'success', 'failed']),
 });
 
-/** fetch refuses a URL with credentials, so they move to a Basic Authorization header. */
-function parseGatewayUrl(gatewayUrl) {
-  const { origin, pathname, username, password } = new URL(gatewayUrl);
-  const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`));
-  return {
-    baseUrl: `${origin}${pathname.replace(/\/$/, '')}`,
-    authHeaders: username ? { Authorization: `Basic ${credentials.toString('base64')}` } : {},
-  };
-}
-
 /**
  * A client for the contract in docs/recharge-gateway.md. Each method resolves to `pending`, `success`
  * or `failed`, and rejects when the outcome is unknown.
  */
 export function createRechargeGateway(config, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
-  const { baseUrl, authHeaders } = parseGatewayUrl(config.RECHARGE_GATEWAY_URL);
+  const { url, authHeaders } = parseGatewayUrl(config.RECHARGE_GATEWAY_URL);
+  const baseUrl = `${url.origin}${url.pathname.replace(/\/$/, '')}`;
 
   async function requestStatus(method, id, order) {
     const response = await fetch(`${baseUrl}/recharges/${id}`, {

@@ -7,5 +7,7 @@ export default {
   schedules: { pruneArcadePlays: '45 20 * * *' },
   listeners: {
     'user.deleting': (context, { actor }) => eraseBestScores(context, actor.subscriptionId),
+    'subscription.terminated': (context, { subscription }) =>
+      eraseBestScores(context, subscription.id),
   },
 };

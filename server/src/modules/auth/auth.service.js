@@ -1,11 +1,11 @@
 import { HOUR_MS, addMilliseconds } from '../../contract/myanmar-time.js';
 import { runTransaction } from '../../shared/db/database.js';
 import { consumeQuota } from '../limits/quotas.service.js';
-import { sendOtpBySms, verifyOtp } from '../otp/otp.service.js';
+import { runWithVerifiedHolder } from '../otp/holder-verification.service.js';
+import { sendOtpBySms } from '../otp/otp.service.js';
 import { createSession } from '../sessions/sessions.service.js';
 import {
   getActiveSubscription,
-  lockActiveSubscription,
   setSubscriptionLanguage,
 } from '../subscriptions/subscriptions.service.js';
 import { findOrCreateUser, getProfile } from '../users/users.service.js';
@@ -33,11 +33,8 @@ export function startSession(context, subscription, language, deviceName) {
   });
 }
 
-export async function signIn(context, { msisdn, code, language, deviceName }) {
-  await getActiveSubscription(context, msisdn);
-  await verifyOtp(context, buildSignInTarget(msisdn), code);
-  return runTransaction(context, async (context) => {
-    const subscription = await lockActiveSubscription(context, msisdn);
-    return startSession(context, subscription, language, deviceName);
-  });
+export function signIn(context, { msisdn, code, language, deviceName }) {
+  return runWithVerifiedHolder(context, buildSignInTarget(msisdn), code, (context, subscription) =>
+    startSession(context, subscription, language, deviceName),
+  );
 }

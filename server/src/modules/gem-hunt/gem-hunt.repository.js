@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { prepareRowQuery, toParams } from '../../shared/db/queries.js';
 import { gemAttempts, gemProgress } from './gem-hunt.schema.js';
 
@@ -36,12 +36,8 @@ export async function updateGemsFound(db, entry, gemsFound) {
   await db.update(gemProgress).set({ gemsFound }).where(matchesEntry(gemProgress, entry));
 }
 
-export async function deleteProgressSince(db, { subscriptionId, campaignId }) {
-  await db
-    .delete(gemProgress)
-    .where(
-      and(eq(gemProgress.subscriptionId, subscriptionId), gte(gemProgress.campaignId, campaignId)),
-    );
+export async function deleteProgress(db, subscriptionId) {
+  await db.delete(gemProgress).where(eq(gemProgress.subscriptionId, subscriptionId));
 }
 
 export function selectAttempts(db, entry) {

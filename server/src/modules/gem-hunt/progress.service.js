@@ -52,7 +52,7 @@ export async function revokeLevel(context, { transaction }) {
   });
 }
 
-/** Keeps a terminated subscription from taking a share of the pool. */
+/** Keeps a terminated subscription from taking a share in a draw that has not run. */
 export function withdrawFromCampaign(context, { subscription }) {
-  return repository.deleteProgressSince(context.db, getCurrentEntry(context, subscription.id));
+  return repository.deleteProgress(context.db, subscription.id);
 }

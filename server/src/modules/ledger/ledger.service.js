@@ -28,7 +28,7 @@ async function applyChange(context, { accountId }, changeMMK) {
 }
 
 /**
- * Moves money: the only function that changes a balance. Resolves to `{fromBalanceMMK,
+ * Moves money; only this and postBulkDebits change a balance. Resolves to `{fromBalanceMMK,
  * toBalanceMMK}`, each null for a system account.
  * @param {{transactionId: string, from: LedgerParty, to: LedgerParty, amountMMK: number}} transfer
  */

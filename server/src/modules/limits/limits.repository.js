@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
 import {
   matchesBatchKey,
   param,
@@ -64,5 +64,7 @@ export const selectCurrentQuota = prepareBatchRowQuery('key', (db) =>
 
 export async function deleteExpiredLimits(db, now) {
   await db.delete(quotas).where(lte(quotas.resetsAt, now));
-  await db.delete(attemptCounters).where(lte(attemptCounters.expiresAt, now));
+  await db
+    .delete(attemptCounters)
+    .where(or(lte(attemptCounters.expiresAt, now), eq(attemptCounters.failureCount, 0)));
 }

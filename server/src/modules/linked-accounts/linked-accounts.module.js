@@ -1,12 +1,7 @@
 import { z } from 'zod';
 import { MAX_NICKNAME_LENGTH, linkedAccountDto, presentLink } from './linked-accounts.dto.js';
 import { linkedAccountRoutes } from './linked-accounts.routes.js';
-import {
-  MAX_LINK_COUNT,
-  listLinks,
-  removeAllLinks,
-  removeLinksToSubscription,
-} from './linked-accounts.service.js';
+import { MAX_LINK_COUNT, listLinks, removeLinksToSubscription } from './linked-accounts.service.js';
 
 export default {
   routes: linkedAccountRoutes,
@@ -14,8 +9,9 @@ export default {
     'subscription.simSwapped': (context, { subscription }) =>
       removeLinksToSubscription(context, subscription.id),
     'subscription.terminated': (context, { subscription }) =>
-      removeAllLinks(context, subscription.id),
-    'user.deleting': (context, { actor }) => removeAllLinks(context, actor.subscriptionId),
+      removeLinksToSubscription(context, subscription.id),
+    'user.deleting': (context, { actor }) =>
+      removeLinksToSubscription(context, actor.subscriptionId),
   },
   homeSections: {
     linkedAccounts: {

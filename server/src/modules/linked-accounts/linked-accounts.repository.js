@@ -51,7 +51,3 @@ export async function deleteLinkToSubscription(db, { id, subscriptionId }) {
 export async function deleteLinksBySubscription(db, subscriptionId) {
   await db.delete(linkedAccounts).where(eq(linkedAccounts.subscriptionId, subscriptionId));
 }
-
-export async function deleteLinksByOwner(db, ownerUserId) {
-  await db.delete(linkedAccounts).where(eq(linkedAccounts.ownerUserId, ownerUserId));
-}

@@ -1,11 +1,12 @@
 import { formatMsisdn } from '../../contract/format.js';
 import { runTransaction } from '../../shared/db/database.js';
-import { sendOtpBySms, verifyOtp } from '../otp/otp.service.js';
+import { runWithVerifiedHolder } from '../otp/holder-verification.service.js';
+import { sendOtpBySms } from '../otp/otp.service.js';
 import {
   getActiveSubscription,
   lockActiveSubscription,
 } from '../subscriptions/subscriptions.service.js';
-import { findUser, lockUser } from '../users/users.service.js';
+import { lockUser } from '../users/users.service.js';
 import { linkErrors } from './linked-accounts.errors.js';
 import * as repository from './linked-accounts.repository.js';
 import { linkCodeSms } from './linked-accounts.texts.js';
@@ -63,10 +64,11 @@ export function createLink(context, actor, { msisdn, nickname }) {
 }
 
 export async function verifyLinkCode(context, actor, { msisdn, code, nickname }) {
-  // A refusal before verifyOtp leaves the code usable.
+  // A refusal before the verification leaves the code usable.
   await assertLinkable(context, actor, msisdn);
-  await verifyOtp(context, buildLinkTarget(actor, msisdn), code);
-  return createLink(context, actor, { msisdn, nickname });
+  return runWithVerifiedHolder(context, buildLinkTarget(actor, msisdn), code, (context) =>
+    createLink(context, actor, { msisdn, nickname }),
+  );
 }
 
 export async function renameLink(context, actor, { id, nickname }) {
@@ -81,13 +83,7 @@ export async function removeLink(context, actor, id) {
   if (!link) throw linkErrors.LINK_NOT_FOUND();
 }
 
+/** The links that the subscription's user owns are deleted with that user. */
 export function removeLinksToSubscription(context, subscriptionId) {
   return repository.deleteLinksBySubscription(context.db, subscriptionId);
-}
-
-/** Removes the links to the subscription and the links that its user owns. */
-export async function removeAllLinks(context, subscriptionId) {
-  await removeLinksToSubscription(context, subscriptionId);
-  const user = await findUser(context, subscriptionId);
-  if (user) await repository.deleteLinksByOwner(context.db, user.id);
 }

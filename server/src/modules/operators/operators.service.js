@@ -16,7 +16,7 @@ const REPEATED_COUNTRY_CODE = /^\+?95(?=959\d{7,9}$)/;
 
 export const OPERATORS = [ON_NET_OPERATOR, ...OPERATOR_PATTERNS.map(([operator]) => operator)];
 
-export const toNationalNumber = (msisdn) => msisdn.replace('+95', '0');
+const toNationalNumber = (msisdn) => msisdn.replace('+95', '0');
 
 function parseMobileNumber(digits) {
   const number = parsePhoneNumberFromString(digits, { defaultCountry: 'MM', extract: false });

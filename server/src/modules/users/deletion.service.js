@@ -46,3 +46,8 @@ export async function deleteAccount(context, actor, code) {
   await verifyOtp(context, buildDeletionTarget(actor), code);
   await deleteUser(context, actor);
 }
+
+/** Erases the app account of a terminated subscription, whose holder can no longer delete it. */
+export function eraseTerminatedUser(context, { subscription }) {
+  return repository.deleteUserBySubscription(context.db, subscription.id);
+}

@@ -27,3 +27,7 @@ export async function updateUser(db, id, values) {
 export async function deleteUser(db, id) {
   await db.delete(users).where(eq(users.id, id));
 }
+
+export async function deleteUserBySubscription(db, subscriptionId) {
+  await db.delete(users).where(eq(users.subscriptionId, subscriptionId));
+}
