@@ -1,13 +1,11 @@
 import { enqueueJob } from '../../shared/jobs/queue.js';
 import { getSubscription } from '../subscriptions/subscriptions.service.js';
 
-/** Queues an SMS, which is sent only if the caller's transaction commits. `text` holds no secret. */
-export function queueSms(context, { to, text }) {
-  return enqueueJob(context, 'sendSms', { to, text });
-}
-
-/** Queues one of `texts` (`{en, my}`) in the holder's language, unless the subscription has ended. */
+/**
+ * Queues one of `texts` (`{en, my}`) in the holder's language, unless the subscription has ended.
+ * It is sent only if the caller's transaction commits. The job stores the text, so it holds no secret.
+ */
 export async function queueSubscriberSms(context, subscriptionId, texts) {
   const { msisdn, language, terminatedAt } = await getSubscription(context, subscriptionId);
-  if (!terminatedAt) await queueSms(context, { to: msisdn, text: texts[language] });
+  if (!terminatedAt) await enqueueJob(context, 'sendSms', { to: msisdn, text: texts[language] });
 }

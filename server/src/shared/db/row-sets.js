@@ -1,7 +1,5 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-
-const toIdentifier = ({ name, keyAsName }) => sql.identifier(keyAsName ? toSnakeCase(name) : name);
+import { toColumnIdentifier } from './columns.js';
 
 /**
  * Turns `rows` into a table expression named `alias`, with the column names and types of `table`.
@@ -17,7 +15,7 @@ export function toRowSet(table, rows, alias) {
     );
     return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
   });
-  const columnNames = fields.map((field) => toIdentifier(columns[field]));
+  const columnNames = fields.map((field) => toColumnIdentifier(columns[field]));
   return {
     columnList: sql`${columnNames}`,
     source: sql`unnest${arrays} as ${sql.identifier(alias)} ${columnNames}`,

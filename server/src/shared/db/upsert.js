@@ -1,5 +1,5 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { toColumnIdentifier } from './columns.js';
 
 const CHUNK_ROW_COUNT = 1000;
 
@@ -10,10 +10,7 @@ export async function upsertRows(db, table, keyColumn, rows) {
   const columns = getTableColumns(table);
   const fields = new Set(rows.flatMap((row) => Object.keys(row)));
   const set = Object.fromEntries(
-    [...fields].map((field) => {
-      const { name, keyAsName } = columns[field];
-      return [field, sql`excluded.${sql.identifier(keyAsName ? toSnakeCase(name) : name)}`];
-    }),
+    [...fields].map((field) => [field, sql`excluded.${toColumnIdentifier(columns[field])}`]),
   );
   for (let index = 0; index < rows.length; index += CHUNK_ROW_COUNT) {
     const chunk = rows.slice(index, index + CHUNK_ROW_COUNT);
