@@ -28,7 +28,6 @@ async function sendLostTopUp() {
 async function retryTopUp() {
   await press('Try again');
   await typeText('Card PIN', VOUCHER_PIN);
-  await press('Continue');
   await press('Confirm');
 }
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
-import { press, setUpPhone, settleApp } from './support/renderApp';
+import { APP_CONFIG } from '../dev/fakeApi/fixtures';
+import { press, setUpPhone, settleApp, typeText } from './support/renderApp';
 
 jest.mock('expo-camera', () => ({
   CameraView: jest.fn(() => null),
@@ -67,4 +68,32 @@ test('a denied camera leads back to typing', async () => {
   await press('Type it instead');
 
   expect(screen.getByLabelText('Card PIN')).toBeOnTheScreen();
+});
+
+describe('scanning a request without an amount on Send', () => {
+  const REQUEST_LINK = 'seinpan://pay?msisdn=%2B959650555000';
+
+  beforeEach(async () => {
+    useCameraPermissions.mockReturnValue([{ granted: true }, jest.fn(), jest.fn()]);
+    phone.api.respond('GET /app-config', { ...APP_CONFIG, transfer: { maxNoteLength: 80 } });
+    phone.api.respond('GET /wallet', { remainingDailyLimitMMK: 600_000 });
+    await phone.launch({ link: 'seinpan://pay?msisdn=%2B959650777888&amountMMK=5000' });
+  });
+
+  test("clears an earlier request's amount", async () => {
+    await press('Scan QR');
+
+    await scanCode(REQUEST_LINK);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
+  test('keeps a typed amount', async () => {
+    await typeText('Amount', '7000');
+    await press('Scan QR');
+
+    await scanCode(REQUEST_LINK);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('7000');
+  });
 });

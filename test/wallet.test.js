@@ -149,6 +149,19 @@ describe('Send', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('5,000');
   });
 
+  test('keeps a hidden balance out of the confirmation', async () => {
+    await phone.launch({ link: 'seinpan://wallet' });
+    await press('Hide balance');
+    await press('Send');
+    await typeText("Recipient's number", '09650777888');
+    await typeText('Amount', '5000');
+
+    await press('Continue');
+
+    expect(screen.getByText('Check and confirm')).toBeOnTheScreen();
+    expect(screen.queryByText('Balance after')).not.toBeOnTheScreen();
+  });
+
   test('shows the tries left before a PIN is typed', async () => {
     phone.api.respond('GET /wallet', { ...WALLET, attemptsLeft: 1 });
 

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { playErrorHaptic } from '../lib/haptics';
-import { sendPayment } from '../lib/payments';
+import { PAYMENT_MUTATION_KEY, sendPayment } from '../lib/payments';
 import { queryClient } from '../lib/queryCache';
 
 function applyNewPrice(draft, priceMMK) {
@@ -28,6 +29,7 @@ export function usePayment({ onSent } = {}) {
   const [draft, setDraft] = useState(null);
 
   const attempt = useMutation({
+    mutationKey: PAYMENT_MUTATION_KEY,
     mutationFn: (secrets) => sendPayment(draft.id, draft.request, { ...draft.secrets, ...secrets }),
     onSuccess(transaction) {
       setDraft(null);
@@ -48,9 +50,16 @@ export function usePayment({ onSent } = {}) {
    *   `id` retries an earlier payment under its key.
    */
   function start(request, { secrets, id = randomUUID() } = {}) {
+    Keyboard.dismiss();
     attempt.reset();
     setDraft({ id, request, secrets });
   }
 
-  return { start, draft, attempt, close: () => setDraft(null) };
+  /** Ignores a second tap, which can arrive before the render that disables the button. */
+  function submit(secrets, options) {
+    if (queryClient.isMutating({ mutationKey: PAYMENT_MUTATION_KEY }) === 0)
+      attempt.mutate(secrets, options);
+  }
+
+  return { start, submit, draft, attempt, close: () => setDraft(null) };
 }

@@ -1,8 +1,9 @@
+import { i18n } from '../i18n';
 import { cancelTransaction, postPayment } from './api/paymentsClient';
 import { fetchHealth } from './api/homeClient';
 import { queryClient, refreshQueries } from './queryCache';
 import { useConnectivityStore } from './stores/connectivityStore';
-import { removePayment, savePayment, usePaymentsStore } from './stores/paymentsStore';
+import { hasPayment, removePayment, savePayment } from './stores/paymentsStore';
 
 /**
  * @typedef {object} PaymentRequest Stored on the phone, so it holds no PIN.
@@ -16,6 +17,9 @@ import { removePayment, savePayment, usePaymentsStore } from './stores/paymentsS
  * @property {string} [confirmLabel]
  * @property {boolean} [requiresWalletPin] Implied by `body.paymentSource: 'wallet'`.
  */
+
+/** The key of the mutations that send a payment from a confirmation. */
+export const PAYMENT_MUTATION_KEY = ['payment'];
 
 export const getTransactionKey = (id) => ['transaction', { id }];
 
@@ -32,6 +36,26 @@ export function getSecretField({ body, requiresWalletPin }) {
   return body.paymentSource === 'voucher' ? 'voucherPin' : undefined;
 }
 
+const getRecipient = ({ body }) => body.msisdn ?? body.toMsisdn;
+
+/** Compares route, amount and recipient. A scratch card has no amount here, and redeems only once. */
+export function isSamePayment(request, otherRequest) {
+  return (
+    request.amountMMK !== undefined &&
+    request.amountMMK === otherRequest.amountMMK &&
+    request.path === otherRequest.path &&
+    getRecipient(request) === getRecipient(otherRequest)
+  );
+}
+
+/** Omits `sourceBalanceMMK`, which is out of date by the time of a retry. */
+function saveAttempt(id, { sourceBalanceMMK, ...request }) {
+  return savePayment({ id, request, lastAttemptAt: Date.now() });
+}
+
+/** The in-memory store stays correct after a failed write, and the key is already on disk or unused. */
+const ignoreWriteError = () => {};
+
 /**
  * Sends one attempt of a payment. Resolves to its transaction, or to undefined if the outcome is
  * unknown, which the Receipt screen then polls. Rejects only if this attempt certainly paid nothing.
@@ -41,18 +65,32 @@ export async function sendPayment(id, request, secrets) {
   // While offline, a failed probe gives a certain "not sent" instead of an unknown outcome.
   if (useConnectivityStore.getState().isOffline) await fetchHealth();
 
-  const hasEarlierAttempt = id in usePaymentsStore.getState().payments;
-  await savePayment({ id, request, sentAt: Date.now() });
+  const hasEarlierAttempt = hasPayment(id);
+  async function discardAttempt() {
+    // An earlier attempt can still arrive, so its record stays until it is found or cancelled.
+    if (!hasEarlierAttempt) await removePayment(id).catch(ignoreWriteError);
+  }
+
+  try {
+    await saveAttempt(id, request);
+  } catch (cause) {
+    await discardAttempt();
+    throw new Error(i18n.t('payment.notStored'), { cause });
+  }
+
   try {
     const transaction = await postPayment(id, request.path, { ...request.body, ...secrets });
     cacheTransaction(transaction);
     refreshQueries();
     return transaction;
   } catch (error) {
-    if (!error.isRefusal) return undefined;
-    // An earlier attempt can still arrive, so its record stays until it is found or cancelled.
-    if (!hasEarlierAttempt) await removePayment(id);
-    throw error;
+    if (error.isRefusal) {
+      await discardAttempt();
+      throw error;
+    }
+    // Polling counts from the end of the attempt. A sign-out may have erased the record meanwhile.
+    if (hasPayment(id)) await saveAttempt(id, request).catch(ignoreWriteError);
+    return undefined;
   }
 }
 

@@ -7,7 +7,11 @@ import { usePaymentsStore } from './stores/paymentsStore';
 
 const TOKEN_KEY = 'seinpan.token';
 
+const clearPayments = () => usePaymentsStore.setState(usePaymentsStore.getInitialState());
+
 export async function startSession({ token, user }) {
+  // A request that outlived the previous session may have stored its result since the sign-out.
+  await Promise.all([clearPayments(), clearQueryCache()]);
   await nativeModules.secureStore.setItemAsync(TOKEN_KEY, token);
   setApiToken(token);
   await openQueryCache(user.id);
@@ -17,13 +21,15 @@ export async function startSession({ token, user }) {
   });
 }
 
-/** Erases the token and all that the phone holds of the account. */
+/** Erases the token and all that the phone holds of the account. A failed step stops no other. */
 export async function clearSession() {
   setApiToken(null);
-  await useAccountStore.setState(useAccountStore.getInitialState());
-  await usePaymentsStore.setState(usePaymentsStore.getInitialState());
+  await Promise.allSettled([
+    nativeModules.secureStore.deleteItemAsync(TOKEN_KEY),
+    useAccountStore.setState(useAccountStore.getInitialState()),
+    clearPayments(),
+  ]);
   await clearQueryCache();
-  await nativeModules.secureStore.deleteItemAsync(TOKEN_KEY);
 }
 
 /** Signs out at once, even offline. The request has taken its token before that is erased. */

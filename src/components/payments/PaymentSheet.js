@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { getSecretField } from '../../lib/payments';
+import { useIsBalanceHidden } from '../../lib/balanceVisibility';
+import { getSecretField, isSamePayment } from '../../lib/payments';
+import { usePaymentsStore } from '../../lib/stores/paymentsStore';
+import { parseVoucherPin } from '../../lib/voucherPin';
 import { Amount, Button, Card, Column, DetailRows, ErrorNotice, Notice, Sheet, Text } from '../ui';
+import { VoucherPinField } from '../VoucherPinField';
 import { WalletPinEntry } from './WalletPinEntry';
 
 const TOPUP_ERROR_CODES = ['INSUFFICIENT_FUNDS', 'BALANCE_EXPIRED'];
@@ -10,6 +14,13 @@ const PIN_ERROR_CODES = ['WALLET_PIN_INCORRECT', 'WALLET_LOCKED'];
 
 /** NaN if the request has no amount or no known balance. */
 const getBalanceAfter = ({ sourceBalanceMMK, amountMMK }) => sourceBalanceMMK - amountMMK;
+
+/** Returns the id of a stored payment that `draft` would repeat under another key, or undefined. */
+function useRepeatedPaymentId(draft) {
+  const payments = usePaymentsStore((state) => state.payments);
+  if (draft.id in payments) return undefined;
+  return Object.values(payments).find(({ request }) => isSamePayment(request, draft.request))?.id;
+}
 
 function Summary({ request: { title, amountMMK } }) {
   return (
@@ -25,10 +36,12 @@ function Summary({ request: { title, amountMMK } }) {
 function Details({ request }) {
   const { t, formatMoney } = useFormat();
   const balanceAfterMMK = getBalanceAfter(request);
-  const balanceRow = balanceAfterMMK >= 0 && {
-    label: t('payment.balanceAfter'),
-    value: formatMoney(balanceAfterMMK),
-  };
+  const isHidden = useIsBalanceHidden() && getSecretField(request) === 'walletPin';
+  const balanceRow = !isHidden &&
+    balanceAfterMMK >= 0 && {
+      label: t('payment.balanceAfter'),
+      value: formatMoney(balanceAfterMMK),
+    };
   return (
     <Card>
       <DetailRows rows={[...(request.rows ?? []), balanceRow]} />
@@ -36,11 +49,13 @@ function Details({ request }) {
   );
 }
 
-function Problem({ request, error }) {
+function Problem({ request, error, isRepeat }) {
   const { t, formatMoney } = useFormat();
   const shortfallMMK = -getBalanceAfter(request);
-  if (error?.isRefusal) return <ErrorNotice error={error} />;
-  if (error) return <Notice tone="danger" icon="wifi-off" message={t('payment.notSent')} />;
+  if (error?.code === 'NETWORK_ERROR')
+    return <Notice tone="danger" icon="wifi-off" message={t('payment.notSent')} />;
+  if (error) return <ErrorNotice error={error} />;
+  if (isRepeat) return <Notice tone="warning" message={t('payment.repeatsUnresolved')} />;
   // The cached balance can be out of date, so a shortfall only warns and the server decides.
   if (shortfallMMK > 0)
     return (
@@ -52,48 +67,72 @@ function Problem({ request, error }) {
   return request.warning ? <Notice tone="warning" message={request.warning} /> : null;
 }
 
-function Actions({ request, attempt: { error, isPending }, onConfirm, onClose }) {
+function Actions({ payment: { draft, attempt, close }, canConfirm, onConfirm }) {
   const { t } = useFormat();
   const { openScreen } = useOpenScreen();
+  const { request } = draft;
+  const { error, isPending } = attempt;
+  const repeatedId = useRepeatedPaymentId(draft);
   const lacksFunds = getBalanceAfter(request) < 0 || TOPUP_ERROR_CODES.includes(error?.code);
-  const needsTopUp = request.body.paymentSource === 'main' && lacksFunds;
   const isRetry = error && error.code !== 'PRICE_CHANGED';
 
-  function openTopUp() {
-    onClose();
-    openScreen('TopUp');
+  const buildAction = (label, screenName, params) => ({
+    label,
+    onPress() {
+      close();
+      openScreen(screenName, params);
+    },
+  });
+
+  /** Returns the step that is advised instead of confirming, if there is one. */
+  function findAdvisedAction() {
+    if (repeatedId)
+      return buildAction(t('payment.viewEarlier'), 'Receipt', { transactionId: repeatedId });
+    if (request.body.paymentSource === 'main' && lacksFunds)
+      return {
+        ...buildAction(t('common.topUp'), 'TopUp', { msisdn: request.body.msisdn }),
+        icon: 'plus',
+      };
+    return undefined;
   }
 
+  const advisedAction = findAdvisedAction();
   return (
     <>
-      <Problem request={request} error={error} />
-      {needsTopUp && (
-        <Button label={t('common.topUp')} icon="plus" isDisabled={isPending} onPress={openTopUp} />
-      )}
+      <Problem request={request} error={error} isRepeat={Boolean(repeatedId)} />
+      {advisedAction && <Button {...advisedAction} isDisabled={isPending} />}
       <Button
-        variant={needsTopUp ? 'outline' : 'primary'}
+        variant={advisedAction ? 'outline' : 'primary'}
         label={isRetry ? t('common.retry') : (request.confirmLabel ?? t('common.confirm'))}
         isLoading={isPending}
+        isDisabled={!canConfirm}
         onPress={onConfirm}
       />
     </>
   );
 }
 
-function OpenPaymentSheet({ payment: { draft, attempt, close }, children }) {
+function OpenPaymentSheet({ payment, children }) {
   const { t } = useFormat();
+  const { draft, attempt, submit, close } = payment;
   const [isEnteringPin, setIsEnteringPin] = useState(false);
+  const [voucherPinText, setVoucherPinText] = useState('');
   const { request } = draft;
+  const secretField = getSecretField(request);
+  // A card PIN is never stored, so a retry asks for it again.
+  const needsVoucherPin = secretField === 'voucherPin' && !draft.secrets;
+  const voucherPin = parseVoucherPin(voucherPinText);
   const sheetProps = { isLocked: attempt.isPending, onClose: close };
 
   function submitPin(walletPin) {
     // A refusal that is not about the PIN returns to the confirmation.
     const onError = (error) => setIsEnteringPin(PIN_ERROR_CODES.includes(error.code));
-    attempt.mutate({ walletPin }, { onError });
+    submit({ walletPin }, { onError });
   }
 
   function confirm() {
-    if (getSecretField(request) !== 'walletPin') return attempt.mutate();
+    if (needsVoucherPin) return submit({ voucherPin });
+    if (secretField !== 'walletPin') return submit();
     attempt.reset();
     setIsEnteringPin(true);
   }
@@ -108,11 +147,18 @@ function OpenPaymentSheet({ payment: { draft, attempt, close }, children }) {
   }
 
   const actions = (
-    <Actions request={request} attempt={attempt} onConfirm={confirm} onClose={close} />
+    <Actions
+      payment={payment}
+      canConfirm={!needsVoucherPin || Boolean(voucherPin)}
+      onConfirm={confirm}
+    />
   );
   return (
     <Sheet title={t('payment.confirmTitle')} footer={actions} {...sheetProps}>
       <Summary request={request} />
+      {needsVoucherPin && (
+        <VoucherPinField value={voucherPinText} onChangeText={setVoucherPinText} />
+      )}
       <Details request={request} />
       {children && (
         <Column gap="md" style={{ pointerEvents: attempt.isPending ? 'none' : 'auto' }}>

@@ -2,7 +2,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useWallet } from '../../hooks/useWallet';
-import { usePreferencesStore } from '../../lib/stores/preferencesStore';
+import { useIsBalanceHidden } from '../../lib/balanceVisibility';
 import { RadioGroup } from '../ui';
 
 const APPEARANCE_BY_SOURCE = {
@@ -29,7 +29,7 @@ export function PaymentSourcePicker({ sources, value, onChange, msisdn, onLeave 
   const { openScreen } = useOpenScreen();
   const wallet = useWallet().data;
   const home = useHome(msisdn, { enabled: sources.includes('main') }).data;
-  const isBalanceHidden = usePreferencesStore((state) => state.isWalletBalanceHidden);
+  const isBalanceHidden = useIsBalanceHidden();
 
   const subtitleBySource = {
     wallet: describeWalletSource(wallet, isBalanceHidden, format),

@@ -1,8 +1,8 @@
 import { createStoredStore } from './createStoredStore';
 
 /**
- * Payments whose outcome the user has not seen, by transaction id, as `{id, request, sentAt}`.
- * A request holds no PIN.
+ * Payments whose outcome the user has not seen, by transaction id, as
+ * `{id, request, lastAttemptAt}`. A request holds no PIN.
  */
 export const usePaymentsStore = createStoredStore('payments', { payments: {} });
 
@@ -12,6 +12,8 @@ export function savePayment(payment) {
     payments: { ...payments, [payment.id]: payment },
   }));
 }
+
+export const hasPayment = (id) => id in usePaymentsStore.getState().payments;
 
 export function removePayment(id) {
   return usePaymentsStore.setState(({ payments: { [id]: removed, ...payments } }) => ({

@@ -5,13 +5,12 @@ import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOperatorLookup } from '../../hooks/useOperatorLookup';
 import { useWallet } from '../../hooks/useWallet';
+import { ON_NET_OPERATOR } from '../../lib/walletRequests';
 import { PackBuilder } from './PackBuilder';
 import { PackCatalog } from './PackCatalog';
 import { PackPurchaseSheet } from './PackPurchaseSheet';
 import { PackViewTabs } from './PackViewTabs';
 import { usePackPurchase } from './usePackPurchase';
-
-const ON_NET_OPERATOR = 'Seinpan';
 
 function RecipientPacks({ recipient: { msisdn, operator } }) {
   const [tab, setTab] = useState('catalog');

@@ -4,8 +4,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { usePayment } from '../../hooks/usePayment';
 import { useWallet } from '../../hooks/useWallet';
+import { useIsBalanceHidden } from '../../lib/balanceVisibility';
 import { buildPackRequest } from '../../lib/packRequest';
-import { usePreferencesStore } from '../../lib/stores/preferencesStore';
 
 /**
  * Buys packs for `msisdn`: `buyPack(pack, offer?)` opens the `<PackPurchaseSheet>` that the screen
@@ -18,7 +18,7 @@ export function usePackPurchase({ msisdn, operator, isWalletOnly = false }) {
   const [order, setOrder] = useState(null);
   // Home's offer cards use this hook, and Home stays one request until a purchase starts.
   const wallet = useWallet({ enabled: isWalletOnly || order !== null }).data;
-  const isWalletHidden = usePreferencesStore((state) => state.isWalletBalanceHidden);
+  const isWalletHidden = useIsBalanceHidden();
   const balanceBySource = {
     main: useHome(msisdn, { enabled: !isWalletOnly }).data?.balance.mainMMK,
     wallet: isWalletHidden ? undefined : wallet?.balanceMMK,

@@ -1,28 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { describeTransaction } from '../../components/transactions/describeTransaction';
 import { Button, IconButton, ListGroup, ListRow, Notice, Screen } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { usePayment } from '../../hooks/usePayment';
+import { useShareView } from '../../hooks/useShareView';
 import { playErrorHaptic, playSuccessHaptic } from '../../lib/haptics';
 import { removePayment } from '../../lib/stores/paymentsStore';
 import { spacing, useTheme } from '../../theme';
 import { ReceiptDetails } from './ReceiptDetails';
 import { RepeatButton } from './RepeatButton';
-import { RetryButton } from './RetryButton';
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { StatusHero } from './StatusHero';
-import { useShareReceipt } from './useShareReceipt';
 
 /** The server's answer to a payment. `payment` is this phone's record, if it has just sent it. */
-export function Receipt({ transaction, payment }) {
+export function Receipt({ transaction, payment, onRefresh }) {
   const format = useFormat();
   const { t } = format;
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { openScreen } = useOpenScreen();
-  const { viewRef, isSharing, share } = useShareReceipt();
+  const { viewRef, isSharing, share } = useShareView();
+  const retry = usePayment({ onSent: (transactionId) => navigation.setParams({ transactionId }) });
   const [sentRequest] = useState(payment?.request);
   const { id, status, amountMMK } = transaction;
   const { successTitle, statusTexts, repeat, nextSteps } = describeTransaction(transaction, format);
@@ -44,9 +46,10 @@ export function Receipt({ transaction, payment }) {
   const footer = (
     <>
       {canRetry && (
-        <RetryButton
-          request={sentRequest}
-          onSent={(transactionId) => navigation.setParams({ transactionId })}
+        <Button
+          icon="refresh-cw"
+          label={t('common.retry')}
+          onPress={() => retry.start(sentRequest)}
         />
       )}
       <Button
@@ -61,7 +64,11 @@ export function Receipt({ transaction, payment }) {
   );
 
   return (
-    <Screen footer={footer} trailing={shareButton}>
+    <Screen
+      footer={footer}
+      trailing={shareButton}
+      onRefresh={status === 'pending' ? onRefresh : undefined}
+    >
       <View
         ref={viewRef}
         collapsable={false}
@@ -90,6 +97,7 @@ export function Receipt({ transaction, payment }) {
         </ListGroup>
       )}
       {status === 'success' && repeat && <RepeatButton {...repeat} />}
+      <PaymentSheet payment={retry} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { describeTransaction } from '../../components/transactions/describeTransaction';
-import { Card, DetailRows, Divider, IconButton } from '../../components/ui';
+import { Card, DetailRows, Divider, IconButton, Row, Text } from '../../components/ui';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFormat } from '../../hooks/useFormat';
+import { HIDDEN_AMOUNT, useIsBalanceHidden } from '../../lib/balanceVisibility';
 import { spacing } from '../../theme';
 
 function getSourceText({ paymentSource, voucherLastDigits }, t) {
@@ -9,11 +10,38 @@ function getSourceText({ paymentSource, voucherLastDigits }, t) {
   return voucherLastDigits ? `${source} ···· ${voucherLastDigits}` : source;
 }
 
+/** The reference moves below its label as a whole if the two do not fit on one line. */
+function ReferenceRow({ reference, canCopy }) {
+  const { t } = useFormat();
+  const copyText = useCopyText();
+  return (
+    <Row gap="xs" canWrap>
+      <Text tone="secondary">{t('payment.reference')}</Text>
+      <Row gap={null} style={{ marginLeft: 'auto' }}>
+        <Text variant="strong">{reference}</Text>
+        {canCopy && (
+          <IconButton
+            icon="copy"
+            size={15}
+            label={t('payment.copyReference')}
+            onPress={() => copyText(reference)}
+            style={{
+              marginVertical: -spacing.md,
+              marginRight: -spacing.md,
+              marginLeft: -spacing.xs,
+            }}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+}
+
 /** `hidesBalance` is for a picture that leaves the phone. */
 export function ReceiptDetails({ transaction, hidesBalance }) {
   const format = useFormat();
   const { t, formatMoney, formatDateTime } = format;
-  const copyText = useCopyText();
+  const isWalletHidden = useIsBalanceHidden();
   const { recipientRow, hasSourceRow, rows } = describeTransaction(transaction, format);
   const { status, paymentSource, mainBalanceMMK, walletBalanceMMK, createdAt, ref } = transaction;
   const paymentRows = [
@@ -30,19 +58,10 @@ export function ReceiptDetails({ transaction, hidesBalance }) {
     status === 'success' &&
       walletBalanceMMK !== undefined && {
         label: t('payment.walletBalance'),
-        value: formatMoney(walletBalanceMMK),
+        value: isWalletHidden ? HIDDEN_AMOUNT : formatMoney(walletBalanceMMK),
         isPrivate: true,
       },
   ].filter((row) => row && !(hidesBalance && row.isPrivate));
-  const copyButton = (
-    <IconButton
-      icon="copy"
-      size={15}
-      label={t('payment.copyReference')}
-      onPress={() => copyText(ref)}
-      style={{ marginVertical: -spacing.md, marginRight: -spacing.md, marginLeft: -spacing.xs }}
-    />
-  );
   return (
     <Card>
       {paymentRows.length > 0 && (
@@ -51,12 +70,8 @@ export function ReceiptDetails({ transaction, hidesBalance }) {
           <Divider />
         </>
       )}
-      <DetailRows
-        rows={[
-          { label: t('payment.date'), value: formatDateTime(createdAt) },
-          { label: t('payment.reference'), value: ref, trailing: !hidesBalance && copyButton },
-        ]}
-      />
+      <DetailRows rows={[{ label: t('payment.date'), value: formatDateTime(createdAt) }]} />
+      <ReferenceRow reference={ref} canCopy={!hidesBalance} />
     </Card>
   );
 }

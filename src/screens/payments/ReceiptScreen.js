@@ -10,7 +10,14 @@ export function ReceiptScreen({ route, navigation }) {
   const { transaction, payment, query } = tracking;
 
   if (transaction)
-    return <Receipt key={transaction.id} transaction={transaction} payment={payment} />;
+    return (
+      <Receipt
+        key={transaction.id}
+        transaction={transaction}
+        payment={payment}
+        onRefresh={query.refetch}
+      />
+    );
   if (payment) return <UnansweredPayment tracking={tracking} />;
   return (
     <Screen title={t('payment.receipt')}>

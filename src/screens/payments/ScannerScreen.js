@@ -44,7 +44,7 @@ export function ScannerScreen({ navigation }) {
 
     hasActed.current = true;
     playTapHaptic();
-    navigation.popTo(route.name, route.params, { merge: true });
+    navigation.popTo(route.name, route.params);
   }
 
   const footer = (

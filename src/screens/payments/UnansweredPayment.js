@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import {
   Button,
   Card,
@@ -10,8 +11,8 @@ import {
   showToast,
 } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
+import { usePayment } from '../../hooks/usePayment';
 import { cancelPayment } from '../../lib/payments';
-import { RetryButton } from './RetryButton';
 import { StatusHero } from './StatusHero';
 
 /** A payment that has had no answer: still unknown, or known not to have arrived. */
@@ -19,6 +20,8 @@ export function UnansweredPayment({ tracking: { payment, status, isPolling, quer
   const { t } = useFormat();
   const navigation = useNavigation();
   const { id, request } = payment;
+  // A retry makes the status `pending`, so its sheet is rendered outside the footer.
+  const retry = usePayment({ onSent: () => query.refetch() });
   const cancellation = useMutation({
     mutationFn: () => cancelPayment(id),
     onSuccess(isCancelled) {
@@ -32,7 +35,12 @@ export function UnansweredPayment({ tracking: { payment, status, isPolling, quer
   const footer =
     status === 'notReceived' ? (
       <>
-        <RetryButton request={request} id={id} onSent={() => query.refetch()} />
+        <Button
+          icon="refresh-cw"
+          label={t('common.retry')}
+          isDisabled={cancellation.isPending}
+          onPress={() => retry.start(request, { id })}
+        />
         <Button
           variant="outline"
           label={t('payment.cancel')}
@@ -74,6 +82,7 @@ export function UnansweredPayment({ tracking: { payment, status, isPolling, quer
           rows={[{ label: t('payment.payment'), value: request.title }, ...(request.rows ?? [])]}
         />
       </Card>
+      <PaymentSheet payment={retry} />
     </Screen>
   );
 }

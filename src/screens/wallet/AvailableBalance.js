@@ -2,7 +2,7 @@ import { WalletRestrictionCard } from '../../components/payments/WalletRestricti
 import { Card, Row, Text } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import { HIDDEN_AMOUNT, useIsBalanceHidden } from './balanceVisibility';
+import { HIDDEN_AMOUNT, useIsBalanceHidden } from '../../lib/balanceVisibility';
 
 /** Heads a payment form with what the wallet can pay, or with the reason why it cannot. */
 export function AvailableBalance({ wallet }) {

@@ -5,9 +5,9 @@ import { AmountField } from '../../components/AmountField';
 import { Logo } from '../../components/Flower';
 import { Amount, Button, Column, Row, Screen, Sheet, Text } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
+import { useShareView } from '../../hooks/useShareView';
 import { parseAmount } from '../../lib/amounts';
 import { brand, radius, spacing } from '../../theme';
-import { useShareReceipt } from '../payments/useShareReceipt';
 import { ArrivalNotice } from './ArrivalNotice';
 import { buildPaymentLink } from './paymentLink';
 import { WalletGate } from './WalletGate';
@@ -62,7 +62,7 @@ function AmountSheet({ range, onSubmit, onClose }) {
 
 function ReceiveMoney({ title, wallet, config }) {
   const { t } = useFormat();
-  const { viewRef, share } = useShareReceipt();
+  const { viewRef, share } = useShareView();
   const [amountMMK, setAmountMMK] = useState(null);
   const [isEnteringAmount, setIsEnteringAmount] = useState(false);
 

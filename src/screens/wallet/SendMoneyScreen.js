@@ -24,7 +24,16 @@ function SendMoney({ title, wallet, config, params }) {
   const payment = usePayment();
   const [form, setForm] = useState({ ...readPaymentLink(params), note: '' });
   const updateForm = (fields) => setForm((currentForm) => ({ ...currentForm, ...fields }));
-  useParamsChange(params, (nextParams) => updateForm(readPaymentLink(nextParams)));
+  const [typedAmountText, setTypedAmountText] = useState('');
+  useParamsChange(params, (nextParams) => {
+    const link = readPaymentLink(nextParams);
+    updateForm({ number: link.number, amountText: link.amountText || typedAmountText });
+  });
+
+  function changeAmount(text) {
+    setTypedAmountText(text);
+    updateForm({ amountText: text });
+  }
 
   const { number, amountText, note } = form;
   const amountMMK = parseOutgoingAmount(amountText, wallet);
@@ -71,7 +80,7 @@ function SendMoney({ title, wallet, config, params }) {
         wallet={wallet}
         presetsMMK={PRESETS_MMK}
         value={amountText}
-        onChangeText={(text) => updateForm({ amountText: text })}
+        onChangeText={changeAmount}
       />
       <TextField
         label={t('wallet.send.note')}

@@ -3,7 +3,7 @@ import { Amount, Button, IconButton, Row, Text } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { spacing } from '../../theme';
-import { HIDDEN_AMOUNT, setIsBalanceHidden, useIsBalanceHidden } from './balanceVisibility';
+import { HIDDEN_AMOUNT, setIsBalanceHidden, useIsBalanceHidden } from '../../lib/balanceVisibility';
 import { WalletHero } from './WalletHero';
 
 export function WalletBalanceCard({ wallet }) {

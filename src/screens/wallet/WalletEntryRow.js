@@ -1,7 +1,7 @@
 import { describeTransaction } from '../../components/transactions/describeTransaction';
 import { TransactionRow } from '../../components/transactions/TransactionRow';
 import { useFormat } from '../../hooks/useFormat';
-import { HIDDEN_AMOUNT, useIsBalanceHidden } from './balanceVisibility';
+import { HIDDEN_AMOUNT, useIsBalanceHidden } from '../../lib/balanceVisibility';
 
 /** A ledger entry with the balance after it. */
 export function WalletEntryRow({ entry: { transaction, changeMMK, balanceAfterMMK }, timeLabel }) {

@@ -11,7 +11,7 @@ import {
 } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { setIsBalanceHidden, useIsBalanceHidden } from './balanceVisibility';
+import { setIsBalanceHidden, useIsBalanceHidden } from '../../lib/balanceVisibility';
 import { ChangePinSheet } from './ChangePinSheet';
 import { WalletGate } from './WalletGate';
 import { WalletHero } from './WalletHero';

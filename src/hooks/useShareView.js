@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { showToast } from '../../components/ui';
-import { useFormat } from '../../hooks/useFormat';
-import { nativeModules } from '../../lib/nativeModules';
+import { showToast } from '../components/ui';
+import { useFormat } from './useFormat';
+import { nativeModules } from '../lib/nativeModules';
 
 const LAYOUT_DELAY_MS = 150;
 
-/** Shares the view under `viewRef`, after it has rendered with `isSharing` and so without balances. */
-export function useShareReceipt() {
+/** Shares a picture of the view under `viewRef`, after that has rendered with `isSharing` set. */
+export function useShareView() {
   const { t } = useFormat();
   const viewRef = useRef(null);
   const [isSharing, setIsSharing] = useState(false);

@@ -1,4 +1,4 @@
-import { usePreferencesStore } from '../../lib/stores/preferencesStore';
+import { usePreferencesStore } from './stores/preferencesStore';
 
 export const HIDDEN_AMOUNT = '••••••';
 
