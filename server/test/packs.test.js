@@ -80,6 +80,15 @@ describe('a purchase', () => {
     expect([response.status, response.body.priceMMK]).toEqual([409, 1500]);
   });
 
+  test('from the main balance ignores a wallet PIN', async () => {
+    const subscriber = await server.createSubscriber({ mainMMK: 5000 });
+    const order = buildPackOrder('weekly-3', { walletPin: '902817' });
+
+    const response = await subscriber.pay('/packs/purchase', order);
+
+    expect(response.body).toMatchObject({ paymentSource: 'main', mainBalanceMMK: 3500 });
+  });
+
   test('never overdraws under concurrency', async () => {
     const subscriber = await server.createSubscriber({ mainMMK: 5000 });
 

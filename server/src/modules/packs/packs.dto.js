@@ -45,7 +45,11 @@ const orderShape = {
 
 export const purchaseBody = z
   .discriminatedUnion('paymentSource', [
-    z.strictObject({ ...orderShape, paymentSource: z.literal('main') }),
+    z.strictObject({
+      ...orderShape,
+      paymentSource: z.literal('main'),
+      walletPin: walletPinField().optional().describe('Ignored'),
+    }),
     z.strictObject({
       ...orderShape,
       paymentSource: z.literal('wallet'),
