@@ -36,7 +36,7 @@ test('an email is added with its mailed code', async ({ page }) => {
 test("another operator's number is added with its code and then removed", async ({ page }) => {
   const subscriber = await openProfile(page);
 
-  await tapRow(page, 'Add another number');
+  await tapRow(page, 'Add an alternate number');
   await getField(page, 'Phone number').fill('09 791 230 456');
   await tap(page, 'Send code');
   await enterSentCode(page, '+959791230456');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { USER, buildHome } from '../dev/fakeApi/fixtures';
-import { press, readStorage, setUpPhone, typeText } from './support/renderApp';
+import { advanceTime, press, readStorage, setUpPhone, typeText } from './support/renderApp';
 
 const LINK = {
   id: 'link-1',
@@ -9,6 +10,7 @@ const LINK = {
   verifiedAt: '2027-01-02T00:00:00Z',
 };
 const LINKED_BALANCE_MMK = 7350;
+const SLOW_RESPONSE_MS = 10_000;
 const LINKED_DATA = /650777888|Mum|:7350/;
 
 const phone = setUpPhone();
@@ -109,6 +111,21 @@ describe('a revoked number is erased from storage', () => {
   });
 });
 
+test('a revoked active number is erased after a link starts the app on another tab', async () => {
+  await phone.launch();
+  await switchTo(/Mum/);
+  phone.api.refuse('GET /home', 403, {
+    code: 'NUMBER_NOT_LINKED',
+    message: 'Not linked.',
+    msisdn: LINK.msisdn,
+  });
+  Linking.getInitialURL.mockResolvedValueOnce('seinpan://packs');
+
+  await phone.restart();
+
+  expect(await readStorage()).not.toMatch(LINKED_DATA);
+});
+
 describe('removing a number', () => {
   async function removeLink() {
     await phone.launch({ link: 'seinpan://linked-numbers' });
@@ -168,6 +185,38 @@ describe('linking a number', () => {
     await typeText('Verification code', '048213');
 
     expect(screen.getByText('Mum is linked')).toBeOnTheScreen();
+  });
+
+  test('asks before going back from a filled form', async () => {
+    await openLinkForm();
+
+    await press('Back');
+
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
+  test('returns to the list without that question once it succeeds', async () => {
+    phone.api.respond('POST /auth/otp/verify', { linkedAccount: LINK });
+    await openLinkForm();
+    await press('Send code');
+
+    await typeText('Verification code', '048213');
+
+    expect(screen.getByRole('button', { name: /Mum/ })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Nickname')).toBeNull();
+  });
+
+  test('does not navigate if the user left code entry before the response', async () => {
+    phone.api.respond('POST /auth/otp/verify', { linkedAccount: LINK });
+    phone.api.delay('POST /auth/otp/verify', SLOW_RESPONSE_MS);
+    await openLinkForm();
+    await press('Send code');
+    await typeText('Verification code', '048213');
+    await press('Back');
+
+    await advanceTime(SLOW_RESPONSE_MS);
+
+    expect(screen.queryByRole('button', { name: /^Switch number/ })).toBeNull();
   });
 
   test('goes on to code entry if a code was just sent', async () => {

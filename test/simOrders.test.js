@@ -101,7 +101,7 @@ test('confirming that question leaves the form', async () => {
   await typeText('Street address', '12 Inya Road');
   await press('Back');
 
-  await press('Leave');
+  await press('Discard');
 
   expect(screen.getByText('No orders yet')).toBeOnTheScreen();
 });

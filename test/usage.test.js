@@ -27,7 +27,7 @@ async function openUsage(transactions) {
 describe('My usage', () => {
   test("a screen reader's swipe selects the previous day", async () => {
     await openUsage([]);
-    const chart = screen.getByRole('slider', { name: 'Data by day' });
+    const chart = screen.getByRole('adjustable', { name: 'Data by day' });
 
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 

@@ -5,6 +5,7 @@ import { callApi, createSubscriber, getLastCode, runAction } from '../support/si
 
 const ALL_STATES = ['loading', 'error', 'offline'];
 const LONG_NICKNAME = 'Daw Khin Thandar Aye Myat Phyu';
+const LONG_BURMESE_NICKNAME = 'ဒေါ်ခင်သန္တာအေးမြတ်ဖြူ ရန်ကုန်';
 
 const arrangeSubscriber = () => createSubscriber({ name: 'Thiri' });
 const openSwitcher = (page, t) =>
@@ -25,6 +26,15 @@ async function arrangeFamily() {
     msisdn: owner.msisdn,
     nickname: 'Thiri',
   });
+  return owner;
+}
+
+/** Links the maximum of numbers, with balances from zero to the largest. */
+async function arrangeFullFamily() {
+  const owner = await createSubscriber({ name: LONG_NICKNAME, mainMMK: 10_000_000 });
+  for (const nickname of [LONG_BURMESE_NICKNAME, LONG_NICKNAME, 'အဖေ', 'Ko Ko', '2']) {
+    await createLinkedSubscriber(owner, nickname, { mainMMK: 0 });
+  }
   return owner;
 }
 
@@ -66,6 +76,8 @@ const security = { arrange: arrangeDevices, path: '/security' };
 
 captureScreen('switcher', { arrange: arrangeFamily, act: openSwitcher });
 
+captureScreen('switcher-full', { arrange: arrangeFullFamily, act: openSwitcher, height: 640 });
+
 captureScreen('switcher-linked-home', {
   arrange: arrangeFamily,
   async act(page, t) {
@@ -75,9 +87,11 @@ captureScreen('switcher-linked-home', {
 });
 
 captureScreen('family', { ...family, height: 1100, states: ALL_STATES });
+captureScreen('family-full', { ...family, arrange: arrangeFullFamily, height: 2100 });
 captureScreen('family-empty', { ...family, arrange: arrangeSubscriber });
 
 captureScreen('linked-numbers', { ...links, states: ALL_STATES });
+captureScreen('linked-numbers-full', { ...links, arrange: arrangeFullFamily });
 captureScreen('linked-numbers-empty', noLinks);
 captureScreen('linked-number', { ...links, act: (page) => tapRow(page, LONG_NICKNAME) });
 
@@ -108,6 +122,14 @@ captureScreen('add-link-code', {
 captureScreen('profile', { ...profile, states: ALL_STATES });
 captureScreen('profile-empty', emptyProfile);
 captureScreen('profile-name', { ...profile, act: (page, t) => tapRow(page, t('profile.name')) });
+captureScreen('profile-name-discard', {
+  ...emptyProfile,
+  async act(page, t) {
+    await tapRow(page, t('profile.addName'));
+    await getField(page, t('profile.name')).fill('Su Su');
+    await tap(page, t('common.close'));
+  },
+});
 captureScreen('profile-email', { ...profile, act: (page, t) => tapRow(page, t('profile.email')) });
 captureScreen('profile-alt-number', {
   ...emptyProfile,

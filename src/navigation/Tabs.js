@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { subscribeToLinkChanges } from '../screens/family/linkCache';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -12,6 +14,8 @@ const tabRoutes = {
 };
 
 export function Tabs() {
+  // Home mounts on its first visit, so it would miss a revocation that another tab learns of.
+  useEffect(subscribeToLinkChanges, []);
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {Object.entries(tabRoutes).map(([name, getComponent]) => (

@@ -3,6 +3,8 @@ import { Amount, Card, DetailRows, Icon, Row, Section, Text } from '../../compon
 import { useFormat } from '../../hooks/useFormat';
 import { brand, spacing } from '../../theme';
 
+const MIN_OPTION_WIDTH = '45%';
+
 /** The rows that the screen and the confirmation both show. */
 export function buildCostRows({ amountMMK, feeMMK }, { t, formatMoney }) {
   return [
@@ -39,7 +41,7 @@ export function LoanOffer({ offers, selectedOffer, onSelect }) {
   const { t } = format;
   return (
     <Section title={t('credit.chooseAmount')}>
-      <Row role="radiogroup" aria-label={t('credit.chooseAmount')} align="stretch">
+      <Row role="radiogroup" aria-label={t('credit.chooseAmount')} align="stretch" canWrap>
         {offers.map((offer) => (
           <AmountOption
             key={offer.amountMMK}
@@ -57,6 +59,6 @@ export function LoanOffer({ offers, selectedOffer, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, padding: spacing.md },
+  option: { flexGrow: 1, minWidth: MIN_OPTION_WIDTH, padding: spacing.md },
   checkedOption: { borderColor: brand.orange },
 });

@@ -21,7 +21,7 @@ export function AddLinkCodeScreen({ route, navigation }) {
     }
     playSuccessHaptic();
     showToast(t('family.linked', { name: nickname }));
-    navigation.pop(2);
+    if (navigation.isFocused()) navigation.pop(2);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { FactList } from '../../components/FactList';
 import { PhoneNumberField } from '../../components/PhoneNumberField';
 import { Button, ChipGroup, Screen, Section, TextField } from '../../components/ui';
@@ -67,6 +68,7 @@ export function AddLinkScreen({ navigation }) {
       <Section title={t('family.factsTitle')}>
         <FactList facts={facts} />
       </Section>
+      <DiscardGuard hasInput={number.trim() !== ''} />
     </Screen>
   );
 }

@@ -31,7 +31,12 @@ function AllowanceMeter({ allowance: { field, tone, splitAmount }, balance }) {
   return (
     <Column isFlexible gap="xs" justify="space-between">
       <Text variant="secondary">{t(`common.allowances.${field}`)}</Text>
-      <Text variant="strong">{`${value}\u00a0${unit}`}</Text>
+      <Row gap="xs" align="baseline" canWrap>
+        <Text variant="rowTitle">{value}</Text>
+        <Text variant="caption" tone="secondary">
+          {unit}
+        </Text>
+      </Row>
       <ProgressBar
         fraction={initialAmount && balance[field] / initialAmount}
         tone={tone}
@@ -45,7 +50,7 @@ function AlertBadges({ alerts, balance }) {
   const { t, formatTimeLeft } = useFormat();
   const timeLeft = formatTimeLeft(balance.allowances.dataMB.expiresAt);
   return (
-    <Row gap="xs" canWrap>
+    <Row gap="xs" canWrap style={{ flexShrink: 1 }}>
       {alerts.map((alert) => {
         const { icon, tone } = ALERT_APPEARANCES[alert];
         return (

@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Icon, Row, Text, Touchable } from '../../components/ui';
 import { useActiveNumber } from '../../hooks/useActiveNumber';
 import { useFormat } from '../../hooks/useFormat';
-import { subscribeToLinkChanges } from './linkCache';
 import { SwitcherSheet } from './SwitcherSheet';
 import { useLinks } from './useLinks';
 
@@ -12,7 +11,6 @@ export function NumberSwitcher({ home, greeting }) {
   const { msisdn } = useActiveNumber();
   const links = useLinks({ enabled: false }).data ?? [];
   const [isOpen, setIsOpen] = useState(false);
-  useEffect(subscribeToLinkChanges, []);
 
   const activeLink = links.find((link) => link.msisdn === msisdn);
   const caption = activeLink ? t('family.viewing', { name: activeLink.nickname }) : greeting;

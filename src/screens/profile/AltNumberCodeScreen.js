@@ -19,7 +19,7 @@ export function AltNumberCodeScreen({ route, navigation }) {
       refreshQueries();
     }
     showToast(t('profile.altNumberAdded'));
-    navigation.popTo('Profile');
+    if (navigation.isFocused()) navigation.popTo('Profile');
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { FactList } from '../../components/FactList';
 import { PhoneNumberField } from '../../components/PhoneNumberField';
 import { Button, Screen } from '../../components/ui';
@@ -41,6 +42,7 @@ export function AltNumberScreen({ navigation }) {
         autoFocus
       />
       <FactList facts={facts} />
+      <DiscardGuard hasInput={number.trim() !== ''} />
     </Screen>
   );
 }

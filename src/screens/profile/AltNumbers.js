@@ -1,46 +1,24 @@
-import { useState } from 'react';
-import { RemovalSheet } from '../../components/RemovalSheet';
-import { IconButton, ListGroup, ListRow, Section } from '../../components/ui';
+import { ListGroup, ListRow, Section } from '../../components/ui';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { PROFILE_KEY } from '../../hooks/useProfile';
 import { removeAltNumber } from '../../lib/api/profileClient';
 import { removeCachedItems } from '../../lib/cachedLists';
+import { VerifiedContactRow } from './VerifiedContactRow';
 
 function AltNumberRow({ altNumber }) {
   const { t, formatMsisdn } = useFormat();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const number = formatMsisdn(altNumber.msisdn);
   return (
-    <>
-      <ListRow
-        icon="phone"
-        tone="success"
-        title={number}
-        subtitle={t('profile.verified')}
-        trailing={
-          <IconButton
-            icon="x"
-            tone="secondary"
-            label={`${t('common.remove')}: ${number}`}
-            onPress={() => setIsConfirming(true)}
-          />
-        }
-      />
-      {isConfirming && (
-        <RemovalSheet
-          title={t('profile.removeAltNumberTitle')}
-          message={t('profile.removeContactMessage', { contact: number })}
-          confirmLabel={t('common.remove')}
-          onRemove={() => removeAltNumber(altNumber.id)}
-          onRemoved={() =>
-            removeCachedItems(PROFILE_KEY, ({ id }) => id === altNumber.id, 'altNumbers')
-          }
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <VerifiedContactRow
+      icon="phone"
+      contact={formatMsisdn(altNumber.msisdn)}
+      removalTitle={t('profile.removeAltNumberTitle')}
+      onRemove={() => removeAltNumber(altNumber.id)}
+      onRemoved={() =>
+        removeCachedItems(PROFILE_KEY, ({ id }) => id === altNumber.id, 'altNumbers')
+      }
+    />
   );
 }
 

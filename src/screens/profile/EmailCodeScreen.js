@@ -12,7 +12,7 @@ export function EmailCodeScreen({ route, navigation }) {
     const profile = await verifyEmail(email, code);
     updateCachedProfile(() => profile);
     showToast(t('profile.emailVerified'));
-    navigation.popTo('Profile');
+    if (navigation.isFocused()) navigation.popTo('Profile');
   }
 
   return (

@@ -1,44 +1,26 @@
 import { useState } from 'react';
-import { RemovalSheet } from '../../components/RemovalSheet';
-import { Button, IconButton, ListGroup, ListRow, Screen, TextField } from '../../components/ui';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Button, ListGroup, Screen, TextField } from '../../components/ui';
 import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
 import { removeEmail, requestEmailCode } from '../../lib/api/profileClient';
+import { formatEmail } from './formatEmail';
 import { updateCachedProfile } from './profileCache';
+import { VerifiedContactRow } from './VerifiedContactRow';
 
 function CurrentEmail({ email }) {
   const { t } = useFormat();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <ListGroup>
-        <ListRow
-          icon="check-circle"
-          tone="success"
-          title={email}
-          subtitle={t('profile.verified')}
-          trailing={
-            <IconButton
-              icon="x"
-              tone="secondary"
-              label={`${t('common.remove')}: ${email}`}
-              onPress={() => setIsConfirming(true)}
-            />
-          }
-        />
-      </ListGroup>
-      {isConfirming && (
-        <RemovalSheet
-          title={t('profile.removeEmailTitle')}
-          message={t('profile.removeContactMessage', { contact: email })}
-          confirmLabel={t('common.remove')}
-          onRemove={removeEmail}
-          onRemoved={() => updateCachedProfile(() => ({ email: null }))}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ListGroup>
+      <VerifiedContactRow
+        icon="mail"
+        contact={formatEmail(email)}
+        removalTitle={t('profile.removeEmailTitle')}
+        onRemove={removeEmail}
+        onRemoved={() => updateCachedProfile(() => ({ email: null }))}
+      />
+    </ListGroup>
   );
 }
 
@@ -46,6 +28,7 @@ export function EmailScreen({ navigation }) {
   const { t } = useFormat();
   const currentEmail = useProfile().data?.email;
   const [email, setEmail] = useState('');
+  const hasInput = email.trim() !== '';
   const request = useCodeRequest(
     () => requestEmailCode(email),
     (response) => navigation.navigate('EmailCode', { email: email.trim(), ...response }),
@@ -59,7 +42,7 @@ export function EmailScreen({ navigation }) {
   const footer = (
     <Button
       label={t('auth.sendCode')}
-      isDisabled={!email.trim()}
+      isDisabled={!hasInput}
       isLoading={request.isPending}
       onPress={request.mutate}
     />
@@ -73,7 +56,7 @@ export function EmailScreen({ navigation }) {
         placeholder={t('profile.emailExample')}
         value={email}
         onChangeText={handleChangeText}
-        onSubmitEditing={() => request.mutate()}
+        onSubmitEditing={() => hasInput && !request.isPending && request.mutate()}
         hint={t(currentEmail ? 'profile.newEmailHint' : 'profile.emailHint')}
         error={request.error?.message}
         inputMode="email"
@@ -81,6 +64,7 @@ export function EmailScreen({ navigation }) {
         autoCapitalize="none"
         autoFocus={!currentEmail}
       />
+      <DiscardGuard hasInput={hasInput} />
     </Screen>
   );
 }

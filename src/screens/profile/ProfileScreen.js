@@ -9,6 +9,7 @@ import { updateProfile } from '../../lib/api/profileClient';
 import { LANGUAGE_OPTIONS, changeLanguage } from '../../lib/language';
 import { SettingRow } from '../account/SettingRow';
 import { AltNumbers } from './AltNumbers';
+import { formatEmail } from './formatEmail';
 import { updateCachedProfile } from './profileCache';
 
 async function saveName(name) {
@@ -42,7 +43,7 @@ function ProfileDetails({ profile }) {
         <ListRow
           icon="mail"
           title={t('profile.email')}
-          subtitle={profile.email ?? t('profile.addEmail')}
+          subtitle={profile.email ? formatEmail(profile.email) : t('profile.addEmail')}
           onPress={() => openScreen('Email')}
         />
         <SettingRow

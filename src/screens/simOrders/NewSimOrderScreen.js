@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { PaymentSourcePicker } from '../../components/payments/PaymentSourcePicker';
 import { PhoneNumberField } from '../../components/PhoneNumberField';
@@ -16,7 +17,6 @@ import { PERSISTED_CATALOG } from '../../lib/queryCache';
 import { removePayment } from '../../lib/stores/paymentsStore';
 import { AddressFields } from './AddressFields';
 import { buildOrderRequest } from './buildOrderRequest';
-import { DiscardGuard } from './DiscardGuard';
 import { SimNumberField, SimTypeField } from './SimFields';
 
 function OrderForm({ route, navigation, regions, config: { priceMMK, maxStreetLength } }) {
@@ -95,7 +95,11 @@ function OrderForm({ route, navigation, regions, config: { priceMMK, maxStreetLe
         />
       </Section>
       <PaymentSheet payment={payment} />
-      <DiscardGuard hasInput={address.street.trim() !== ''} />
+      <DiscardGuard
+        hasInput={address.region !== null || address.street.trim() !== ''}
+        title={t('simOrders.discardTitle')}
+        message={t('simOrders.discardMessage')}
+      />
     </Screen>
   );
 }

@@ -95,7 +95,8 @@ export function BarChart({ label, values, average, tone, selectedIndex, onSelect
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" sets no adjustable trait, so VoiceOver would send no swipes.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={lastIndex}
