@@ -114,7 +114,8 @@ describe('a revoked number is erased from storage', () => {
 test('a revoked active number is erased after a link starts the app on another tab', async () => {
   await phone.launch();
   await switchTo(/Mum/);
-  phone.api.refuse('GET /home', 403, {
+  phone.api.disconnect('GET /home');
+  phone.api.refuse('GET /packs/advice', 403, {
     code: 'NUMBER_NOT_LINKED',
     message: 'Not linked.',
     msisdn: LINK.msisdn,

@@ -8,6 +8,10 @@ const phone = setUpPhone();
 
 const openProfile = () => phone.launch({ link: 'seinpan://profile' });
 
+beforeEach(() => {
+  phone.api.respond('GET /app-config', { altNumbers: { maxCount: 2 } });
+});
+
 test('a failed save keeps the typed name and shows the error', async () => {
   phone.api.fail('PATCH /me');
   await openProfile();
@@ -68,7 +72,6 @@ test('a deletion code that is sent after the user went back opens no code entry'
 
 test('a third alternate number is not offered', async () => {
   const altNumbers = ['+959791230456', '+959421234567'].map((msisdn) => ({ id: msisdn, msisdn }));
-  phone.api.respond('GET /app-config', { altNumbers: { maxCount: 2 } });
   phone.api.respond('GET /me', { ...USER, altNumbers });
 
   await openProfile();

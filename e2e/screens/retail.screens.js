@@ -147,7 +147,7 @@ captureScreen('broadband-code', {
       dueInDays: 12,
     });
     await getField(page, t('broadband.accountNo')).fill(account.accountNo);
-    await tap(page, t('broadband.sendCode'));
+    await tap(page, t('auth.sendCode'));
     await getText(page, t('otp.sentTo')).waitFor();
   },
 });

@@ -1,6 +1,7 @@
 import {
   Button,
   Column,
+  ErrorNotice,
   ListGroup,
   ListRow,
   QueryView,
@@ -66,6 +67,7 @@ export function BillPayments({ accountNo }) {
           </ListGroup>
         )}
       </QueryView>
+      {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
       {query.hasNextPage && (
         <Button
           variant="link"

@@ -1,14 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  DetailRows,
-  QueryView,
-  Screen,
-  showToast,
-} from '../../components/ui';
+import { RemovalSheet } from '../../components/RemovalSheet';
+import { Button, Card, DetailRows, QueryView, Screen, showToast } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { fetchBroadband, unlinkBroadband } from '../../lib/api/broadbandClient';
 import { PERSISTED, queryClient, refreshQueries } from '../../lib/queryCache';
@@ -28,20 +21,19 @@ function replaceCachedAccount(account) {
 
 function UnlinkSheet({ onClose }) {
   const { t } = useFormat();
-  const unlinking = useMutation({
-    mutationFn: () => unlinkBroadband(),
-    onSuccess() {
-      replaceCachedAccount(undefined);
-      showToast(t('broadband.unlinked'));
-    },
-  });
+
+  function handleUnlinked() {
+    replaceCachedAccount(undefined);
+    showToast(t('broadband.unlinked'));
+  }
+
   return (
-    <ConfirmSheet
+    <RemovalSheet
       title={t('broadband.unlinkTitle')}
       message={t('broadband.unlinkMessage')}
       confirmLabel={t('broadband.confirmUnlink')}
-      mutation={unlinking}
-      onConfirm={unlinking.mutate}
+      onRemove={unlinkBroadband}
+      onRemoved={handleUnlinked}
       onClose={onClose}
     />
   );

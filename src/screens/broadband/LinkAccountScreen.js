@@ -1,27 +1,52 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { OtpForm } from '../../components/OtpForm';
 import { Button, Card, IconBadge, Row, Screen, Text, TextField } from '../../components/ui';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useFormat } from '../../hooks/useFormat';
 import { linkBroadband, requestBroadbandLinkCode } from '../../lib/api/broadbandClient';
+
+/** `contactLastDigits` is undefined if the code comes from an earlier request. */
+function CodeEntry({
+  accountNo,
+  contactLastDigits,
+  resendAfterSeconds,
+  onLinked,
+  onChangeAccount,
+}) {
+  const { t } = useFormat();
+  const recipientLabel = contactLastDigits
+    ? `09 ••• ••• ${contactLastDigits}`
+    : t('broadband.contactNumber');
+  return (
+    <Screen title={t('broadband.title')}>
+      <OtpForm
+        recipientLabel={recipientLabel}
+        resendAfterSeconds={resendAfterSeconds}
+        onVerify={async (code) => onLinked(await linkBroadband(accountNo, code))}
+        onResend={() => requestBroadbandLinkCode(accountNo)}
+      />
+      <Button variant="link" label={t('broadband.changeAccountNo')} onPress={onChangeAccount} />
+      <DiscardGuard hasInput />
+    </Screen>
+  );
+}
 
 export function LinkAccountScreen({ onLinked }) {
   const { t } = useFormat();
   const [accountNoText, setAccountNoText] = useState('');
-  const codeRequest = useMutation({ mutationFn: () => requestBroadbandLinkCode(accountNoText) });
+  const [sentCode, setSentCode] = useState(null);
+  const codeRequest = useCodeRequest(() => requestBroadbandLinkCode(accountNoText), setSentCode);
+  const hasInput = accountNoText.trim() !== '';
 
-  if (codeRequest.isSuccess) {
-    const { accountNo, contactLastDigits, resendAfterSeconds } = codeRequest.data;
+  if (sentCode) {
     return (
-      <Screen title={t('broadband.title')}>
-        <OtpForm
-          recipientLabel={`09 ••• ••• ${contactLastDigits}`}
-          resendAfterSeconds={resendAfterSeconds}
-          onVerify={async (code) => onLinked(await linkBroadband(accountNo, code))}
-          onResend={() => requestBroadbandLinkCode(accountNo)}
-        />
-        <Button variant="link" label={t('broadband.changeAccountNo')} onPress={codeRequest.reset} />
-      </Screen>
+      <CodeEntry
+        accountNo={accountNoText}
+        {...sentCode}
+        onLinked={onLinked}
+        onChangeAccount={() => setSentCode(null)}
+      />
     );
   }
 
@@ -32,8 +57,8 @@ export function LinkAccountScreen({ onLinked }) {
 
   const footer = (
     <Button
-      label={t('broadband.sendCode')}
-      isDisabled={accountNoText.trim() === ''}
+      label={t('auth.sendCode')}
+      isDisabled={!hasInput}
       isLoading={codeRequest.isPending}
       onPress={codeRequest.mutate}
     />
@@ -58,6 +83,7 @@ export function LinkAccountScreen({ onLinked }) {
         hint={t('broadband.accountNoHint')}
         error={codeRequest.error?.message}
       />
+      <DiscardGuard hasInput={hasInput} />
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ export function UsageChart({ days }) {
             <Text variant="secondary">{t('usage.period', { count: days.length })}</Text>
             <Amount variant="title" {...metric.splitAmount(total, t)} />
           </Column>
-          <Column align="flex-end">
+          <Column>
             <Text variant="secondary">{t('usage.dailyAverage')}</Text>
             <Text variant="rowTitle">{formatAmount(Math.round(average))}</Text>
           </Column>
