@@ -45,7 +45,7 @@ export function PhoneNumberField({
   return (
     <TextField
       label={t('common.phoneNumber')}
-      icon="smartphone"
+      icon={lookup ? undefined : 'smartphone'}
       placeholder="09"
       inputMode="tel"
       error={error ?? lookup?.error?.message}
