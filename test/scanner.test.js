@@ -70,6 +70,16 @@ test('a denied camera leads back to typing', async () => {
   expect(screen.getByLabelText('Card PIN')).toBeOnTheScreen();
 });
 
+test('a denied camera on the Wallet tab leads to the Send form', async () => {
+  useCameraPermissions.mockReturnValue([{ granted: false }, jest.fn(), jest.fn()]);
+  await phone.launch({ link: 'seinpan://wallet' });
+  await press('Scan QR');
+
+  await press('Type it instead');
+
+  expect(screen.getByRole('heading', { name: 'Send money' })).toBeOnTheScreen();
+});
+
 describe('scanning a request without an amount on Send', () => {
   const REQUEST_LINK = 'seinpan://pay?msisdn=%2B959650555000';
 

@@ -259,6 +259,17 @@ describe('Top up', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
+  test('repeats an operator lookup that had no answer', async () => {
+    phone.api.disconnect('GET /operators/lookup');
+    await openTopUp();
+    await typeText('Phone number', '09421234567');
+    phone.api.respond('GET /operators/lookup', { msisdn: '+959421234567', operator: 'MPT' });
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('MPT')).toBeOnTheScreen();
+  });
+
   test('leads a subscriber without a wallet to opening one', async () => {
     removeWallet();
     await openTopUp();

@@ -21,7 +21,7 @@ async function openRenewingPurchase(page) {
 
 captureScreen('packs', { path: '/packs', states: DATA_STATES });
 
-captureScreen('packs-builder', { path: '/packs?tab=builder' });
+captureScreen('packs-builder', { path: '/packs?tab=builder', states: ['large-text'] });
 
 captureScreen('packs-confirm', {
   path: '/packs',

@@ -125,7 +125,7 @@ captureTransfer('wallet-send-receipt', arrangeUser, async (page, t, user) => {
 });
 
 captureScreen('topup', {
-  states: ['offline'],
+  states: ['offline', 'large-text'],
   async act(page, t) {
     await tap(page, t('common.topUp'));
     await page.getByRole('radio', { name: '5,000', exact: true }).click();

@@ -4,6 +4,7 @@ import { normalizeDigits } from '../lib/contract';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const MIN_NUMBER_LENGTH = 8;
+const RETRY_INTERVAL_MS = 5000;
 
 /**
  * Asks the server to parse a number as typed. Returns `{recipient, error, isLoading}`, where
@@ -17,6 +18,9 @@ export function useOperatorLookup(text) {
     queryFn: () => lookUpOperator(digits),
     enabled: isSettled && digits.length >= MIN_NUMBER_LENGTH,
     staleTime: Infinity,
+    // The form cannot continue without an answer, and has no retry button for this request.
+    refetchInterval: ({ state }) =>
+      Boolean(state.error) && !state.error.isRefusal && RETRY_INTERVAL_MS,
   });
   return {
     recipient: query.data,

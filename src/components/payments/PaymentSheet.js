@@ -23,12 +23,18 @@ function useRepeatedPaymentId(draft) {
 }
 
 function Summary({ request: { title, amountMMK } }) {
+  if (amountMMK === undefined)
+    return (
+      <Text variant="title" align="center">
+        {title}
+      </Text>
+    );
   return (
     <Column align="center">
       <Text tone="secondary" align="center">
         {title}
       </Text>
-      {amountMMK !== undefined && <Amount value={amountMMK} />}
+      <Amount value={amountMMK} />
     </Column>
   );
 }

@@ -1,19 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { Button } from '../../components/ui';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { spacing } from '../../theme';
 
 /** A chip with a `link` opens its screen; one with a `topic` asks the assistant. */
 export function QuickReplies({ chips, isDisabled, onAsk }) {
   const { openLink } = useOpenScreen();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <HorizontalScroller>
       {chips.map(({ label, link, topic }) => (
         <Button
           key={link ?? topic}
@@ -25,11 +18,6 @@ export function QuickReplies({ chips, isDisabled, onAsk }) {
           onPress={() => (link ? openLink(link) : onAsk(label, { topic }))}
         />
       ))}
-    </ScrollView>
+    </HorizontalScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

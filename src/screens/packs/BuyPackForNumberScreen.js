@@ -74,7 +74,7 @@ export function BuyPackForNumberScreen({ route }) {
               title={t('packs.anyNumber.noWalletTitle')}
               message={t('packs.anyNumber.noWalletMessage')}
               action={{
-                label: t('packs.anyNumber.openWallet'),
+                label: t('wallet.open.action'),
                 onPress: () => openScreen('OpenWallet'),
               }}
             />

@@ -27,7 +27,7 @@ function BalanceAfter({ amountMMK }) {
   const isShort = amountMMK < 0;
   return (
     <Column align="flex-end" style={{ flexGrow: 1 }}>
-      <Text variant="secondary">{t(isShort ? 'packs.shortBy' : 'packs.balanceAfter')}</Text>
+      <Text variant="secondary">{t(isShort ? 'packs.shortBy' : 'payment.balanceAfter')}</Text>
       <Text variant="strong" tone={isShort ? 'warning' : 'text'}>
         {formatMoney(Math.abs(amountMMK))}
       </Text>

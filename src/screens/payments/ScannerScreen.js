@@ -18,8 +18,11 @@ import { resolveScannedText } from './resolveScannedText';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
-/** Scans a scratch card or a payment request. It fills a form and never pays. */
-export function ScannerScreen({ navigation }) {
+/**
+ * Scans a scratch card or a payment request. It fills a form and never pays. `route.params.formName`
+ * is the screen for typing instead, if that is not the previous one.
+ */
+export function ScannerScreen({ route: { params }, navigation }) {
   const { t } = useFormat();
   const isFocused = useIsFocused();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({
@@ -52,7 +55,7 @@ export function ScannerScreen({ navigation }) {
       variant="outline"
       icon="edit-3"
       label={t('scanner.typeInstead')}
-      onPress={navigation.goBack}
+      onPress={() => (params?.formName ? navigation.replace(params.formName) : navigation.goBack())}
     />
   );
   if (!permission?.granted || hasCameraFailed) {

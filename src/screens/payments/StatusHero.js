@@ -9,6 +9,7 @@ const ENTRY_SCALE = 0.6;
 
 export function StatusHero({ status, title, amountMMK }) {
   const { icon, tone } = STATUS_APPEARANCES[status];
+  const hasAmount = amountMMK > 0;
   const scale = useSharedValue(ENTRY_SCALE);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useEffect(() => scale.set(withSpring(1, { duration: 400, dampingRatio: 0.55 })), [scale]);
@@ -20,10 +21,16 @@ export function StatusHero({ status, title, amountMMK }) {
           <Icon name={icon} size={34} color={brand.ink} />
         </View>
       </Animated.View>
-      <Text variant="rowTitle" tone="secondary" role="heading" align="center" aria-live="polite">
+      <Text
+        variant={hasAmount ? 'rowTitle' : 'heading'}
+        tone={hasAmount ? 'secondary' : 'text'}
+        role="heading"
+        align="center"
+        aria-live="polite"
+      >
         {title}
       </Text>
-      {amountMMK > 0 && <Amount value={amountMMK} />}
+      {hasAmount && <Amount value={amountMMK} />}
     </Column>
   );
 }

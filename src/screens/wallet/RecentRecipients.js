@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { Column, Row, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { fetchRecentRecipients } from '../../lib/api/walletClient';
@@ -41,13 +42,7 @@ export function RecentRecipients({ typedNumber, onSelect }) {
   if (!data?.items.length) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
+    <HorizontalScroller>
       <Row align="stretch" role="radiogroup" aria-label={t('wallet.send.recent')}>
         {data.items.map((recipient) => (
           <RecipientOption
@@ -58,13 +53,11 @@ export function RecentRecipients({ typedNumber, onSelect }) {
           />
         ))}
       </Row>
-    </ScrollView>
+    </HorizontalScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
-  scrollerContent: { paddingHorizontal: spacing.gutter },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -104,7 +104,7 @@ export function WalletScreen() {
         isFramed
         icon="maximize"
         label={t('scanner.title')}
-        onPress={() => openScreen('Scanner')}
+        onPress={() => openScreen('Scanner', { formName: 'SendMoney' })}
       />
       {query.data && (
         <IconButton

@@ -1,3 +1,4 @@
+import { formatMsisdn } from '../../../lib/contract';
 import { useAccountStore } from '../../../lib/stores/accountStore';
 import { ON_NET_OPERATOR, buildTopUpRequest } from '../../../lib/walletRequests';
 
@@ -20,13 +21,14 @@ function listLoanRows({ amountMMK, owedMMK }, { t, formatMoney }) {
 }
 
 export function describeTopup(transaction, format) {
-  const { t, formatMsisdn } = format;
+  const { t } = format;
   const { msisdn, status, paymentSource, operator, loanRepayment } = transaction;
   const isActiveNumber = msisdn === useAccountStore.getState().activeMsisdn;
   return {
     icon: 'zap',
     tone: operator ? 'primary' : 'success',
     title: operator ? t('topup.operatorTitle', { operator }) : t('topup.transactionTitle'),
+    // The contract's formatMsisdn has plain spaces, so a narrow row wraps between digit groups.
     subtitle: isActiveNumber ? t(`payment.sources.${paymentSource}`) : formatMsisdn(msisdn),
     successTitle: t('topup.complete'),
     rows: [
