@@ -88,6 +88,14 @@ describe('an answer', () => {
     expect(answer.text).toBe('ဒေတာ 3\u00a0GB ကျန်ပါသည်။');
   });
 
+  test("states the caller's number", async () => {
+    const subscriber = await server.createSubscriber({ msisdn: '+959650777888' });
+
+    const answer = await ask(subscriber, { text: 'what is my number' });
+
+    expect(answer.text).toBe('Your number is 09 650 777 888.');
+  });
+
   test('itemizes where the balance went', async () => {
     const borrower = await createFormerBorrower();
     await borrower.pay('/packs/purchase', buildPackOrder('weekly-3'));

@@ -20,6 +20,7 @@ const LIVE_ANSWERS = {
   wallet: featureAnswers.answerWallet,
   vip: featureAnswers.answerVip,
   games: featureAnswers.answerGames,
+  number: featureAnswers.answerNumber,
   offers: answerOffers,
 };
 

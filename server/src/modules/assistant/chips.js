@@ -15,9 +15,11 @@ export const LINKS = {
   protection: buildLinkChip('BalanceProtection', 'Balance protection', 'လက်ကျန်ငွေ ကာကွယ်မှု'),
   loan: buildLinkChip('EmergencyCredit', 'Emergency credit', 'ကြိုသုံးငွေ'),
   wallet: buildLinkChip('Wallet', 'Go to wallet', 'ပိုက်ဆံအိတ်သို့'),
+  walletHistory: buildLinkChip('WalletHistory', 'Wallet history', 'ပိုက်ဆံအိတ် မှတ်တမ်း'),
+  account: buildLinkChip('Account', 'Account', 'အကောင့်'),
   rewards: buildLinkChip('Rewards', 'Rewards', 'ဆုလာဘ်များ'),
   wheel: buildLinkChip('Wheel', 'Spin the wheel', 'ကံစမ်းဘီး လှည့်မည်'),
-  gemHunt: buildLinkChip('GemHunt', 'Gem Hunt', 'ရတနာရှာပုံတော်'),
+  gemHunt: buildLinkChip('GemHunt', 'Gem Hunt', 'ရတနာရှာပွဲ'),
   invite: buildLinkChip('Invite', 'Invite friends', 'သူငယ်ချင်း ဖိတ်မည်'),
   linkedNumbers: buildLinkChip('LinkedNumbers', 'Linked numbers', 'ချိတ်ထားသော နံပါတ်များ'),
   security: buildLinkChip('Security', 'Security', 'လုံခြုံရေး'),
@@ -45,3 +47,6 @@ export const COMMON_QUESTIONS = Object.values(QUESTIONS);
 export function buildOfferChip({ id, pack }) {
   return buildLinkChip('Offer', `${pack.name} offer`, `${pack.nameMy} အထူးစျေး`, { offerId: id });
 }
+
+/** Builds a message that has only a text and chips. */
+export const buildGuide = (en, my, chips) => ({ text: { en, my }, chips });

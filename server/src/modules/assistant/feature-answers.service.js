@@ -1,4 +1,5 @@
 import { getPackAdvice } from '../advice/advice.service.js';
+import { getCoinStatus } from '../coins/coins.service.js';
 import { getGemHuntStatus } from '../gem-hunt/progress.service.js';
 import { getAccountBalance } from '../ledger/ledger.service.js';
 import { getLoanStatus } from '../loans/loans.service.js';
@@ -61,12 +62,18 @@ export async function answerVip(context, { actor }) {
 }
 
 export async function answerGames(context, { actor }) {
-  const [wheel, gemHunt] = await Promise.all([
+  const [wheel, gemHunt, coins] = await Promise.all([
     getWheelStatus(context, actor.subscriptionId),
     getGemHuntStatus(context, actor.subscriptionId),
+    getCoinStatus(context, actor.subscriptionId),
   ]);
   return {
     text: texts.describeGames(wheel, gemHunt),
+    facts: [texts.buildCoinFact(coins.balance)],
     chips: [LINKS.wheel, LINKS.gemHunt, LINKS.rewards],
   };
+}
+
+export function answerNumber(context, { actor }) {
+  return { text: texts.describeOwnNumber(actor.msisdn), chips: [LINKS.profile] };
 }

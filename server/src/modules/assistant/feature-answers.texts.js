@@ -1,3 +1,4 @@
+import { formatMsisdn, formatNumber } from '../../contract/format.js';
 import {
   describeData,
   describeDay,
@@ -118,4 +119,14 @@ export function describeGames({ canSpin }, { gemsFound, levels }) {
     en: `${spin.en} You have found ${gemsFound} of ${levels.length} gems this month.`,
     my: `${spin.my} ယခုလတွင် ရတနာ ${levels.length} လုံးအနက် ${gemsFound} လုံး တွေ့ပြီးပါပြီ။`,
   };
+}
+
+export function buildCoinFact(coinCount) {
+  const number = formatNumber(coinCount);
+  return { label: { en: 'Coins', my: 'ဒင်္ဂါး' }, value: { en: number, my: `${number} ပြား` } };
+}
+
+export function describeOwnNumber(msisdn) {
+  const number = formatMsisdn(msisdn);
+  return { en: `Your number is ${number}.`, my: `သင့်နံပါတ်မှာ ${number} ဖြစ်ပါသည်။` };
 }

@@ -1,6 +1,6 @@
-import { COMMON_QUESTIONS, LINKS, QUESTIONS } from './chips.js';
-
-const buildGuide = (en, my, chips) => ({ text: { en, my }, chips });
+import { RATES_MMK } from '../usage/rating.js';
+import { COMMON_QUESTIONS, LINKS, QUESTIONS, buildGuide } from './chips.js';
+import { PROBLEM_GUIDES } from './problems.texts.js';
 
 export const FALLBACK_MESSAGE = buildGuide(
   'Sorry, I didn’t understand that. Try other words, or choose a question below.',
@@ -10,6 +10,7 @@ export const FALLBACK_MESSAGE = buildGuide(
 
 /** The answers that are the same for every subscriber, by topic. */
 export const GUIDES = {
+  ...PROBLEM_GUIDES,
   help: buildGuide(
     'I can check your balances, explain charges and find you a pack. I never spend your money.',
     'လက်ကျန် စစ်ပေးခြင်း၊ ငွေဖြတ်မှု ရှင်းပြခြင်းနှင့် ပက်ကေ့ချ် ရှာပေးခြင်းတို့ လုပ်ပေးနိုင်ပါသည်။ သင့်ငွေကို ဘယ်တော့မှ မသုံးပါ။',
@@ -39,6 +40,31 @@ export const GUIDES = {
     'Send, receive and cash out from your wallet. Every payment needs your wallet PIN, so I can’t make one for you.',
     'ပိုက်ဆံအိတ်မှ ငွေလွှဲ၊ ငွေလက်ခံ၊ ငွေထုတ်နိုင်ပါသည်။ ငွေပေးချေတိုင်း သင့် PIN လိုသဖြင့် သင့်ကိုယ်စား လုပ်ပေး၍ မရပါ။',
     [LINKS.wallet],
+  ),
+  cash: buildGuide(
+    'Pay cash into your wallet at any store. To take cash out, make a code in your wallet and show it at the counter.',
+    'မည်သည့်ဆိုင်တွင်မဆို ပိုက်ဆံအိတ်ထဲ ငွေသွင်းနိုင်ပါသည်။ ငွေထုတ်လိုပါက ပိုက်ဆံအိတ်တွင် ကုဒ်ယူပြီး ကောင်တာတွင် ပြပါ။',
+    [LINKS.wallet, LINKS.stores],
+  ),
+  gift: buildGuide(
+    'Your balance and data can’t move to another number. You can top that number up, or buy it a pack from your wallet.',
+    'လက်ကျန်ငွေနှင့် ဒေတာကို အခြားနံပါတ်သို့ လွှဲ၍ မရပါ။ ထိုနံပါတ်ကို ငွေဖြည့်ပေးနိုင်သလို ပိုက်ဆံအိတ်ဖြင့် ပက်ကေ့ချ်လည်း ဝယ်ပေးနိုင်ပါသည်။',
+    [LINKS.topup, LINKS.wallet, LINKS.linkedNumbers],
+  ),
+  rates: buildGuide(
+    `Outside a pack, a minute costs ${RATES_MMK.voiceMin} MMK, an SMS ${RATES_MMK.sms} MMK and an MB ${RATES_MMK.dataMB} MMK.`,
+    `ပက်ကေ့ချ် ပြင်ပတွင် 1 မိနစ် ${RATES_MMK.voiceMin} ကျပ်၊ စာတို 1 စောင် ${RATES_MMK.sms} ကျပ်၊ 1 MB ${RATES_MMK.dataMB} ကျပ် ကျသင့်ပါသည်။`,
+    [LINKS.packs, QUESTIONS.advice],
+  ),
+  roaming: buildGuide(
+    'I have no details on roaming or calls abroad. Call or visit a store to ask our staff.',
+    'နိုင်ငံခြားတွင် သုံးခြင်းနှင့် နိုင်ငံခြားသို့ ခေါ်ဆိုခြင်းအကြောင်း အချက်အလက် မရှိပါ။ ဆိုင်သို့ ဖုန်းဆက်၍ဖြစ်စေ၊ လာရောက်၍ဖြစ်စေ မေးမြန်းပါ။',
+    [LINKS.stores],
+  ),
+  account: buildGuide(
+    'Sign out in Account, or delete your app account in your profile. Your number and its balances stay either way.',
+    'အကောင့်စာမျက်နှာတွင် အကောင့်ထွက်နိုင်ပြီး ပရိုဖိုင်တွင် အက်ပ်အကောင့်ကို ဖျက်နိုင်ပါသည်။ သင့်နံပါတ်နှင့် လက်ကျန်များ မပျက်ပါ။',
+    [LINKS.account, LINKS.profile],
   ),
   protection: buildGuide(
     'With balance protection on, data stops when your packs run out, instead of spending your main balance.',

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '../../contract/search-text.js';
 import { TOPIC_RULES } from './topic-rules.js';
 
 const MYANMAR_LETTER = /[\u1000-\u103f]/;
+const APOSTROPHE = /['\u2019]/g;
 
 export const hasMyanmarText = (text) => MYANMAR_LETTER.test(text);
 
@@ -19,7 +20,7 @@ const COMPILED_RULES = TOPIC_RULES.map(([topic, ...groups]) => ({
 
 /** Returns the topic of an English or Burmese question, or undefined. */
 export function findTopic(question) {
-  const text = normalizeSearchText(question);
+  const text = normalizeSearchText(question).replace(APOSTROPHE, '');
   return COMPILED_RULES.find(({ patterns }) => patterns.every((pattern) => pattern.test(text)))
     ?.topic;
 }
