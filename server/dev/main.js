@@ -3,14 +3,9 @@ import cors from 'cors';
 import express from 'express';
 import { createApp } from '../src/app.js';
 import { formatMsisdn } from '../src/contract/format.js';
-import { systemClock } from '../src/shared/clock.js';
-import { parseServerConfig } from '../src/shared/config.js';
-import { createContext } from '../src/shared/context.js';
 import { migrateDatabase } from '../src/shared/db/migrate.js';
 import { startHttpServer } from '../src/shared/http/listen.js';
 import { startWorker } from '../src/shared/jobs/runner.js';
-import { createLogger } from '../src/shared/logger.js';
-import { loadModules } from '../src/shared/modules.js';
 import { registerShutdown, runEntryPoint } from '../src/shared/process.js';
 import { TEST_LOGINS } from './data/test-logins.js';
 import { createDatabaseIfAbsent, dropDatabase, replaceDatabaseName } from './databases.js';
@@ -18,7 +13,7 @@ import { readDevEnv } from './env.js';
 import { TEST_WALLET_PIN } from './factories/wallets.js';
 import { seedOnce } from './seed.js';
 import { createSimulator } from './simulator/simulator.js';
-import { createStandIns } from './stand-ins/gateways.js';
+import { createStandInContext } from './stand-in-context.js';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
@@ -46,17 +41,11 @@ function printSummary(api, simulator) {
 
 await runEntryPoint(async () => {
   const env = readDevEnv({ LOG_LEVEL: 'warn', SIMULATOR_PORT: '3001' });
-  const config = parseServerConfig({ ...env, DATABASE_URL: await prepareDatabase(env) });
-  const standIns = createStandIns({
-    onMessage: ({ channel, to, text }) => console.log(`${channel} to ${to}: ${text}`),
-  });
-  const context = createContext({
-    config,
-    logger: createLogger(config),
-    clock: systemClock,
-    gateways: standIns.gateways,
-    modules: await loadModules(),
-  });
+  const { context, standIns } = await createStandInContext(
+    { ...env, DATABASE_URL: await prepareDatabase(env) },
+    { onMessage: ({ channel, to, text }) => console.log(`${channel} to ${to}: ${text}`) },
+  );
+  const { config } = context;
   await migrateDatabase(context.db);
   await seedOnce(context);
 

@@ -6,9 +6,9 @@ import { loadModules } from '../src/shared/modules.js';
 import { createStandIns } from './stand-ins/gateways.js';
 
 /** Resolves to `{context, standIns}`: the production context with gateway stand-ins. */
-export async function createStandInContext(env, options) {
+export async function createStandInContext(env, { onMessage, ...options } = {}) {
   const config = parseServerConfig(env);
-  const standIns = createStandIns();
+  const standIns = createStandIns({ onMessage });
   const context = createContext({
     config,
     logger: createLogger(config),

@@ -1,5 +1,8 @@
+import { PARTNER_REWARDS } from '../dev/data/rewards.js';
 import { linkNumber } from '../dev/factories/links.js';
+import { addSpending } from '../dev/factories/loyalty.js';
 import { createWallet, fundWallet } from '../dev/factories/wallets.js';
+import { saveRewards } from '../src/modules/rewards/rewards.service.js';
 import { completeOtp, getWrongCode } from './support/codes.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -67,6 +70,34 @@ describe('deleting the account', () => {
     await subscriber.post('/me/deletion', { code }).expect(400);
 
     expect((await subscriber.get('/me')).body.name).toBe('Thiri');
+  });
+});
+
+describe('signing up again', () => {
+  test.each([
+    ['/games/spin', 'SPIN_USED'],
+    ['/games/coins/grants', 'COIN_GRANT_CLAIMED'],
+  ])('does not renew the daily limit of %s', async (path, expectedCode) => {
+    const subscriber = await server.createSubscriber();
+    await subscriber.pay(path).expect(200);
+    await deleteAccount(subscriber);
+
+    const response = await (await signInAgain(subscriber)).pay(path);
+
+    expect(response.body.code).toBe(expectedCode);
+  });
+
+  test("does not renew a reward's monthly claim", async () => {
+    const subscriber = await server.createSubscriber();
+    await saveRewards(server.context, PARTNER_REWARDS);
+    await addSpending(server.context, subscriber, 30_000);
+    const claim = (client) => client.post('/rewards/claims', { rewardId: 'tea-shop' }).expect(200);
+    const { body: firstClaim } = await claim(subscriber);
+    await deleteAccount(subscriber);
+
+    const { body: secondClaim } = await claim(await signInAgain(subscriber));
+
+    expect(secondClaim.code).toBe(firstClaim.code);
   });
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createWallet, TEST_WALLET_PIN } from '../dev/factories/wallets.js';
 import { reconcileLedger } from '../src/modules/ledger/reconciliation.service.js';
+import { deleteUser } from '../src/modules/users/deletion.service.js';
 import { runConcurrently } from './support/concurrency.js';
 import { buildPackOrder, createVoucherOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -155,6 +156,18 @@ describe('reversal', () => {
 
     expect(response.body.code).toBe('INSUFFICIENT_FUNDS');
     expect((await subscriber.getBalance()).mainMMK).toBe(500);
+  });
+
+  test('refuses a refund to a wallet that has been closed', async () => {
+    const payer = await server.createSubscriber();
+    await createWallet(server.context, payer, { balanceMMK: 1000 });
+    const order = { paymentSource: 'wallet', amountMMK: 1000, walletPin: TEST_WALLET_PIN };
+    const { body: receipt } = await payer.pay('/topups', order).expect(200);
+    await deleteUser(server.context, payer);
+
+    const response = await reverse(receipt);
+
+    expect(response.body.code).toBe('TRANSACTION_NOT_REVERSIBLE');
   });
 
   test('refuses a pending payment', async () => {

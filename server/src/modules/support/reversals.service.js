@@ -6,6 +6,7 @@ import { queueSubscriberSms } from '../sms/sms.service.js';
 import { findActiveSubscription, getSubscription } from '../subscriptions/subscriptions.service.js';
 import { transactionErrors } from '../transactions/transactions.errors.js';
 import { findTransaction } from '../transactions/transactions.service.js';
+import { findWallet } from '../wallet/wallet.service.js';
 import { supportErrors } from './support.errors.js';
 import { buildReversalSms } from './support.texts.js';
 
@@ -53,6 +54,17 @@ async function postOppositeTransfer(context, subscriptionId, transfer) {
   return { mainChangeMMK: -amountMMK, mainBalanceMMK: fromBalanceMMK };
 }
 
+/** A closed wallet has no PIN or NRC digits, so its holder could not prove a claim to the refund. */
+async function assertRefundedWalletOpen(context, transaction, { to }) {
+  const isWalletRefund = to.accountId && to.accountId !== transaction.subscriptionId;
+  if (isWalletRefund && !(await findWallet(context, transaction.creatorId))) {
+    throw refuseReversal(
+      transaction,
+      "the payer's wallet is closed, and must be opened again first",
+    );
+  }
+}
+
 /** Tells the payer, and the receiving number's holder unless the number has changed hands since. */
 async function notifyParties(context, transaction) {
   const payer = await getSubscription(context, transaction.creatorId);
@@ -82,6 +94,8 @@ export async function reverseTransaction(context, id) {
         transactionId: payment.id,
       };
       const mainFields = await postOppositeTransfer(context, subscriptionId, transfer);
+      // The transfer holds the account's lock, so the wallet cannot close after this check.
+      await assertRefundedWalletOpen(context, transaction, transfer);
       await emitEvent(context, 'transaction.reversed', { transaction });
       await notifyParties(context, transaction);
       return {
