@@ -9,6 +9,7 @@ import { START_TIME, useTestServer } from './support/test-server.js';
 const server = useTestServer();
 
 const DRAW_TIME = '2027-02-01T01:30:00Z';
+const LARGE_DRAW_TIMEOUT_MS = 300_000;
 
 beforeEach(() => server.queryRows(sql`truncate gem_progress, gem_draws, gem_winners, buckets`));
 
@@ -28,10 +29,20 @@ function insertFinishers(finisherCount) {
     select id, '2027-01', 7, 7 from finishers`);
 }
 
+async function sumPrizes() {
+  const [totals] = await server.queryRows(sql`
+    select count(*)::int as "winnerCount", coalesce(sum(data_mb), 0)::int as "totalMB" from buckets`);
+  return totals;
+}
+
 async function drawAndPay() {
   server.clock.set(DRAW_TIME);
   await server.runJob('drawGemHuntWinners');
   await server.runQueuedJobs();
+  // Sending the winners' SMS in the next run would take longer than the payout.
+  await server.queryRows(sql`
+    select graphile_worker.complete_jobs(array_agg(id))
+    from graphile_worker.jobs where task_identifier = 'sendSms'`);
 }
 
 test('a finisher gets 10 GB for 30 days and sees the result', async () => {
@@ -94,7 +105,7 @@ test('a running campaign is not drawn', async () => {
   expect(await server.queryRows(sql`select from gem_draws`)).toEqual([]);
 });
 
-test('drawing and paying twice pays each of 101 finishers once', async () => {
+test('concurrent draws and payouts pay each of 101 finishers once', async () => {
   await insertFinishers(101);
   server.clock.set(DRAW_TIME);
 
@@ -102,9 +113,7 @@ test('drawing and paying twice pays each of 101 finishers once', async () => {
   await runConcurrently(2, () => server.runJob('payGemHuntWinners', { campaignId: '2027-01' }));
   await drawAndPay();
 
-  expect(await server.queryRows(sql`select count(*)::int, sum(data_mb)::int from buckets`)).toEqual(
-    [{ count: 101, sum: 999_900 }],
-  );
+  expect(await sumPrizes()).toEqual({ winnerCount: 101, totalMB: 999_900 });
 });
 
 test.each([
@@ -113,17 +122,18 @@ test.each([
   [101, 101, 999_900],
   [3333, 3333, 999_900],
   [20_000, 10_000, 1_000_000],
-])('%i finishers make %i winners of %i MB in all', async (finisherCount, winnerCount, totalMB) => {
-  await insertFinishers(finisherCount);
-  server.clock.set(DRAW_TIME);
+])(
+  'two runs of the draw for %i finishers credit %i winners %i MB in all',
+  async (finisherCount, winnerCount, totalMB) => {
+    await insertFinishers(finisherCount);
 
-  await server.runJob('drawGemHuntWinners');
+    await drawAndPay();
+    await drawAndPay();
 
-  const [totals] = await server.queryRows(sql`
-    select count(*)::int as "winnerCount", coalesce(sum(share_mb), 0)::int as "totalMB"
-    from gem_winners join gem_draws using (campaign_id)`);
-  expect(totals).toEqual({ winnerCount, totalMB });
-});
+    expect(await sumPrizes()).toEqual({ winnerCount, totalMB });
+  },
+  LARGE_DRAW_TIMEOUT_MS,
+);
 
 test('no finisher count makes the shares exceed 1,000 GB', () => {
   const property = fc.property(fc.nat(50_000), (finisherCount) => {
