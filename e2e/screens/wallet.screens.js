@@ -48,6 +48,17 @@ const captureWalletScreen = (name, scene) => captureScreen(name, { path: '/walle
 captureWalletScreen('wallet', { states: ['loading', 'error', 'offline'] });
 captureWalletScreen('wallet-welcome', { arrange: () => getTestLogin('fresh') });
 captureWalletScreen('wallet-empty', { arrange: () => createWalletUser({ balanceMMK: 0 }) });
+captureWalletScreen('wallet-large-balance', {
+  async arrange() {
+    const user = await createWalletUser({ balanceMMK: 9_000_000 });
+    const sender = await createWalletUser({
+      balanceMMK: 1_000_000,
+      name: 'Nang Hnin Wutt Yi Phyo Thandar Aung',
+    });
+    await sendMoney(sender, user, 1_000_000, 'Rent for January, February and March');
+    return user;
+  },
+});
 captureWalletScreen('wallet-locked', { arrange: arrangeLocked });
 captureWalletScreen('wallet-hidden', {
   arrange: arrangeCashOut,

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Column, Notice, PinPad, Text } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { isWeakWalletPin } from '../../lib/contract';
@@ -11,6 +12,8 @@ export function NewPinEntry({ submission, onComplete }) {
   const [problem, setProblem] = useState(null);
   const step = firstPin || submission.isPending ? 'repeat' : 'choose';
   const errorMessage = problem ? t(`wallet.pin.${problem}`) : submission.error?.message;
+  // The form behind the sheet can still have the focus, and its keyboard would cover the pad.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function refusePin(nextProblem) {
     playErrorHaptic();
