@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { buildPayment } from '../dev/factories/subscribers.js';
 import { DAY_MS } from '../src/contract/myanmar-time.js';
+import { executePayment } from '../src/modules/payments/payments.service.js';
 import { countOutcomes, runConcurrently } from './support/concurrency.js';
 import { buildPackOrder, createVoucherOrder } from './support/orders.js';
 import { useTestServer } from './support/test-server.js';
@@ -46,6 +48,19 @@ describe('an idempotency key', () => {
 
     expect(countOutcomes(responses)).toEqual({ OK: 50 });
     expect((await subscriber.getBalance()).mainMMK).toBe(5000);
+  });
+
+  test('is replayed if its payment commits while a retry is being authorized', async () => {
+    const payment = buildPayment(await server.createSubscriber());
+    const perform = () => ({ kind: 'game', amountMMK: 0 });
+    async function authorize(context) {
+      await executePayment(context, payment, { perform });
+      throw new Error('The first attempt has consumed what this one checks');
+    }
+
+    const transaction = await executePayment(server.context, payment, { authorize, perform });
+
+    expect(transaction).toMatchObject({ id: payment.id, status: 'success' });
   });
 
   test('is refused with a different body', async () => {

@@ -38,7 +38,16 @@ export async function executePayment(context, payment, { authorize, perform }) {
   const replay = await findReplay(context, payment);
   if (replay) return replay;
 
-  const authorization = await authorize?.(context);
+  let authorization;
+  try {
+    authorization = await authorize?.(context);
+  } catch (error) {
+    // An earlier attempt may have just committed, and consumed what `authorize` checks.
+    const lateReplay = await findReplay(context, payment);
+    if (!lateReplay) throw error;
+    return lateReplay;
+  }
+
   return runTransaction(context, async (context) => {
     if (await claimKey(context, payment.id, false)) {
       return recordTransaction(context, { ...(await perform(context, authorization)), ...payment });

@@ -9,6 +9,8 @@ const transferConfig = {
 export default {
   routes: transferRoutes,
   listeners: {
+    'subscription.terminated': (context, { subscription }) =>
+      eraseRecipients(context, subscription.id),
     'user.deleting': (context, { actor }) => eraseRecipients(context, actor.subscriptionId),
   },
   appConfigSections: { transfer: { schema: transferConfigDto, load: () => transferConfig } },
