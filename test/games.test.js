@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { buildTransaction } from '../dev/fakeApi/fixtures';
 import { LEVELS } from '../server/src/modules/gem-hunt/levels';
+import { emitAppStateEvent } from './support/appState';
 import { advanceTime, press, settleApp, setUpPhone } from './support/renderApp';
 
 const phone = setUpPhone();
@@ -36,12 +37,6 @@ async function startPairs() {
   await openRewards();
   await press(/Pairs/);
   await press('Play for 10 coins');
-}
-
-async function setAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  act(() => listeners.forEach(([, listener]) => listener(state)));
-  await settleApp();
 }
 
 describe('the gem hunt', () => {
@@ -116,12 +111,22 @@ describe('an arcade game', () => {
   test('stays paused for as long as the app is in the background', async () => {
     await startPairs();
 
-    await setAppState('background');
+    await emitAppStateEvent('change', 'background');
     await advanceTime(61_000);
     await settleApp();
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test("pauses under Android's notification shade", async () => {
+      await startPairs();
+
+      await emitAppStateEvent('blur');
+
+      expect(screen.getByText('Paused')).toBeOnTheScreen();
+    });
+  }
 
   test('never offers the next play at the cost of the finished one', async () => {
     await openRewards({ costCoins: 0 });

@@ -126,6 +126,19 @@ test('"Play next" puts a track after the current one', async () => {
   expect(listPlayingFiles()).toEqual(['track-Three']);
 });
 
+test('a skipped track that ends while the next one loads skips no further', async () => {
+  await openPlayer();
+  let finishLoading;
+  const loading = new Promise((resolve) => (finishLoading = resolve));
+  const replaceAsync = jest.spyOn(getFirstPlayer(), 'replaceAsync').mockReturnValue(loading);
+  await press('Next song');
+
+  await finishTrack();
+  await act(async () => finishLoading());
+
+  expect(replaceAsync).toHaveBeenCalledTimes(1);
+});
+
 test('a retry after an error continues where the track stopped', async () => {
   await startPlaying();
   await advanceTrackTo(25);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { emitAppStateEvent } from './support/appState';
 import {
   getFirstPlayer,
   listLoadedFiles,
@@ -55,6 +56,22 @@ test('a tap pauses the video', async () => {
   await press('Pause');
 
   expect(listPlayingFiles()).toEqual([]);
+});
+
+test('leaving the app pauses the video', async () => {
+  await openVideos();
+
+  await emitAppStateEvent('change', 'background');
+
+  expect(listPlayingFiles()).toEqual([]);
+});
+
+test("a muted video does not interrupt another app's audio", async () => {
+  await openVideos();
+
+  await press('Mute');
+
+  expect(getFirstPlayer()).toMatchObject({ muted: true, audioMixingMode: 'auto' });
 });
 
 test('muting lasts for the next video', async () => {

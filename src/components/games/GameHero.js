@@ -3,15 +3,23 @@ import { brand } from '../../theme';
 import { Column, Text } from '../ui';
 import { Glow } from './Artwork';
 import { Floating, PopIn } from './Motion';
+import { useIsShortScreen } from './useIsShortScreen';
 
-/** Artwork in a halo above a title: the top of an introduction, a win or a loss. */
+const ARTWORK_SIZE = 130;
+const SHORT_ARTWORK_SIZE = 80;
+const HALO_WIDTH_RATIO = 1.7;
+const HALO_HEIGHT_RATIO = 1.45;
+
+/** The top of an introduction, a win or a loss: the artwork `children(size)` above a title. */
 export function GameHero({ glowColor = brand.gold, title, message, children }) {
+  const size = useIsShortScreen() ? SHORT_ARTWORK_SIZE : ARTWORK_SIZE;
+  const haloSize = { width: size * HALO_WIDTH_RATIO, height: size * HALO_HEIGHT_RATIO };
   return (
     <Column gap="xs" align="center">
-      <View style={styles.halo}>
+      <View style={[styles.halo, haloSize]}>
         <Glow color={glowColor} opacity={0.5} />
         <PopIn>
-          <Floating>{children}</Floating>
+          <Floating>{children(size)}</Floating>
         </PopIn>
       </View>
       <Text variant="title" role="heading" align="center">
@@ -23,5 +31,5 @@ export function GameHero({ glowColor = brand.gold, title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  halo: { width: 220, height: 190, alignItems: 'center', justifyContent: 'center' },
+  halo: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,8 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { Coin } from '../../components/games/Coin';
 import {
   Amount,
-  CURSOR_PAGING,
   Card,
   Column,
   EmptyState,
@@ -17,6 +15,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { COIN_ENTRIES_KEY, useCoins } from '../../hooks/useGames';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { fetchCoinEntries } from '../../lib/api/gamesClient';
 import { PERSISTED } from '../../lib/queryCache';
 import { CoinGrantCard } from './CoinGrantCard';
@@ -68,10 +67,9 @@ export function CoinsScreen() {
   const { t } = useFormat();
   const { openScreen } = useOpenScreen();
   const coinsQuery = useCoins();
-  const entriesQuery = useInfiniteQuery({
+  const entriesQuery = usePagedQuery({
     queryKey: COIN_ENTRIES_KEY,
-    queryFn: ({ pageParam }) => fetchCoinEntries(pageParam),
-    ...CURSOR_PAGING,
+    fetchPage: fetchCoinEntries,
     ...PERSISTED,
   });
   const entries = getQueryItems(entriesQuery);

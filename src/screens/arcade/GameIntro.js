@@ -20,7 +20,7 @@ export function GameIntro({ frame, arcade, game, playButton }) {
   return (
     <GameScreen {...frame} footer={playButton}>
       <GameHero glowColor={colors[0]} title={t(`arcade.games.${game.id}.name`)}>
-        <Artwork layers={layers} size={130} />
+        {(size) => <Artwork layers={layers} size={size} />}
       </GameHero>
       {game.bestScore > 0 && (
         <Badge

@@ -58,7 +58,7 @@ export function GameResult({ frame, arcade, game, settlement, playButton }) {
           glowColor={hasWon ? brand.gold : colors[0]}
           title={t(hasWon ? winTitleKey : 'arcade.gameOver')}
         >
-          <Artwork layers={hasWon ? TROPHY_LAYERS : layers} size={130} />
+          {(size) => <Artwork layers={hasWon ? TROPHY_LAYERS : layers} size={size} />}
         </GameHero>
         <Amount value={score} unit={t('arcade.points', { count: score })} justify="center" />
         <Card>

@@ -5,11 +5,23 @@ import { brand, radius, spacing, withOpacity } from '../../theme';
 import { STAGE_HEIGHT, STAGE_WIDTH } from './stageSize';
 import { useMeasuredSize } from './useMeasuredSize';
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
 /**
  * The playing field of a timed game. `children(scale)` draws in stage units times `scale`; extra
  * height becomes sky. `onTap({x, y})` fires in stage units as the finger lands, not as it lifts.
+ * A screen reader reads `description`, and its activation, which has no position, calls `onActivate`.
  */
-export function GameStage({ label, skyColors, hint, overlay, onTap, children }) {
+export function GameStage({
+  label,
+  description,
+  skyColors,
+  hint,
+  overlay,
+  onTap,
+  onActivate,
+  children,
+}) {
   const [size, measureSize] = useMeasuredSize();
   const scale = size && Math.min(size.width / STAGE_WIDTH, size.height / STAGE_HEIGHT);
 
@@ -34,6 +46,11 @@ export function GameStage({ label, skyColors, hint, overlay, onTap, children }) 
             accessible
             role="button"
             aria-label={label}
+            accessibilityValue={{ text: description }}
+            aria-live="polite"
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={onActivate}
+            onAccessibilityTap={onActivate}
             onStartShouldSetResponder={() => true}
             onResponderGrant={handleTouch}
             style={StyleSheet.absoluteFill}

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useAppLeave } from '../../hooks/useAppLeave';
 
 /** Returns `[isPaused, setIsPaused]`. Leaving the app or the screen, or going back, pauses. */
 export function usePause() {
@@ -8,11 +8,6 @@ export function usePause() {
   const [isPaused, setIsPaused] = useState(false);
   usePreventRemove(true, () => setIsPaused(true));
   useEffect(() => navigation.addListener('blur', () => setIsPaused(true)), [navigation]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') setIsPaused(true);
-    });
-    return () => subscription.remove();
-  }, []);
+  useAppLeave(() => setIsPaused(true));
   return [isPaused, setIsPaused];
 }

@@ -1,13 +1,14 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glow } from '../../components/games/Artwork';
 import { GameScreen } from '../../components/games/GameScreen';
 import { Floating } from '../../components/games/Motion';
+import { useIsShortScreen } from '../../components/games/useIsShortScreen';
 import { Card, Column, ErrorNotice, QueryView, Row, Text } from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { useGemHunt } from '../../hooks/useGames';
-import { brand, radius, withOpacity } from '../../theme';
+import { brand, radius, spacing, withOpacity } from '../../theme';
 import { DigBoard, LAST_GUIDED_LEVEL } from './DigBoard';
 import { Gem, getGemColor } from './Gem';
 import { LevelResult } from './LevelResult';
@@ -18,8 +19,6 @@ import { useGemAttempt } from './useGemAttempt';
 /** How long the last dig stays in view before the result replaces the board. */
 const RESULT_DELAY_MS = 900;
 const HORIZON_HEIGHT = 180;
-/** On a shorter screen, the largest board needs the space of the gem's picture. */
-const MIN_HEIGHT_FOR_GEM = 720;
 
 function DigCounter({ attempt: { digLimit, digs } }) {
   const { t } = useFormat();
@@ -40,21 +39,23 @@ function DigCounter({ attempt: { digLimit, digs } }) {
 
 function LevelHeading({ attempt: { gem, level, digs } }) {
   const { t } = useFormat();
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const laterHintKey = level <= LAST_GUIDED_LEVEL ? 'gemHunt.guidedHint' : 'gemHunt.holeHint';
   return (
     <Column align="center">
-      {height >= MIN_HEIGHT_FOR_GEM && (
-        <View style={styles.halo}>
-          <Glow color={getGemColor(gem)} opacity={0.5} />
-          <Floating>
-            <Gem gem={gem} size={68} />
-          </Floating>
-        </View>
+      {!isShortScreen && (
+        <>
+          <View style={styles.halo}>
+            <Glow color={getGemColor(gem)} opacity={0.5} />
+            <Floating>
+              <Gem gem={gem} size={68} />
+            </Floating>
+          </View>
+          <Text variant="title" align="center">
+            {t(`gemHunt.gems.${gem}.name`)}
+          </Text>
+        </>
       )}
-      <Text variant="title" align="center">
-        {t(`gemHunt.gems.${gem}.name`)}
-      </Text>
       <Text align="center" style={styles.hint}>
         {t(digs.length === 0 ? 'gemHunt.firstHint' : laterHintKey)}
       </Text>
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
   // Two lines, so that a change of hint does not move the board under a finger.
   hint: { minHeight: 52 },
   counter: {
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

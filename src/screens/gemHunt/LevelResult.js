@@ -51,7 +51,7 @@ export function LevelResult({ query, hunt, frame, onRestart }) {
           })}
           message={t(isFound ? `gemHunt.gems.${gem}.fact` : 'gemHunt.failedMessage')}
         >
-          <Gem gem={gem} size={130} isMissing={!isFound} />
+          {(size) => <Gem gem={gem} size={size} isMissing={!isFound} />}
         </GameHero>
         {isFound && hunt && <HuntProgress hunt={hunt} />}
         {!isFound && <Notice message={t('gemHunt.tip')} />}

@@ -13,7 +13,7 @@ const MAX_SIZE = 330;
 const POINTER_SIZE = 42;
 const POINTER_SWING_DEGREES = 16;
 const POINTER_LAYERS = [
-  ['M50 98L22 44A32 32 0 1 1 78 44Z', '#DC2626'],
+  ['M50 98L22 48A32 32 0 1 1 78 48Z', '#DC2626'],
   [drawCircle(50, 32, 12), brand.white],
 ];
 

@@ -156,10 +156,14 @@ export function ChinloneGame({ isRunning, onScore, onGameOver }) {
   return (
     <GameStage
       label={t('arcade.games.chinlone.action')}
+      description={t(
+        snapshot.isBallWaiting ? 'arcade.games.chinlone.waiting' : 'arcade.games.chinlone.flying',
+      )}
       hint={isRunning && snapshot.isBallWaiting && t('arcade.games.chinlone.action')}
       skyColors={SKY_COLORS}
       overlay={<Lives lifeCount={snapshot.lifeCount} />}
       onTap={handleTap}
+      onActivate={() => handleTap(game.get().ball)}
     >
       {(scale) => (
         <>

@@ -8,6 +8,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { Column, Icon, Row, Text } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
+import { SECOND_MS } from '../../../lib/contract';
 import { playTapHaptic } from '../../../lib/haptics';
 import { brand, getFillColor, radius, spacing, withOpacity } from '../../../theme';
 import { useGameLoop } from '../useGameLoop';
@@ -27,16 +28,29 @@ import {
 
 const REVEAL_MS = 750;
 const LOW_TIME_MS = 10_000;
+/** The time bar's label for screen readers changes, and renders, only at this interval. */
+const TIME_LABEL_STEP_MS = 10_000;
 const MAX_CARD_ASPECT_RATIO = 1.3;
 const LOW_TIME_COLOR = getFillColor('danger');
 
 function TimeBar({ remainingMs }) {
+  const { t } = useFormat();
+  const [labelMs, setLabelMs] = useState(START_TIME_MS);
+  useAnimatedReaction(
+    () => Math.ceil(remainingMs.get() / TIME_LABEL_STEP_MS) * TIME_LABEL_STEP_MS,
+    (roundedMs, previousMs) => roundedMs !== previousMs && scheduleOnRN(setLabelMs, roundedMs),
+  );
   const fillStyle = useAnimatedStyle(() => ({
     backgroundColor: remainingMs.get() < LOW_TIME_MS ? LOW_TIME_COLOR : brand.gold,
     transform: [{ scaleX: remainingMs.get() / START_TIME_MS }],
   }));
   return (
-    <Row>
+    <Row
+      accessible
+      role="img"
+      aria-live="polite"
+      aria-label={t('arcade.timeLeft', { seconds: labelMs / SECOND_MS })}
+    >
       <Icon name="clock" size={16} />
       <View style={styles.timeTrack}>
         <Animated.View style={[styles.timeFill, fillStyle]} />

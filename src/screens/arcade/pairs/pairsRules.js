@@ -1,3 +1,5 @@
+import { shuffleItems } from '../../../lib/shuffleItems';
+
 export const MOTIFS = [
   'pagoda',
   'parasol',
@@ -24,13 +26,6 @@ const BOARD_SIZES = [
   { columnCount: 4, rowCount: 4 },
   { columnCount: 4, rowCount: 5 },
 ];
-
-function shuffleItems(items, getRandom) {
-  return items
-    .map((item) => ({ item, sortKey: getRandom() }))
-    .sort((left, right) => left.sortKey - right.sortKey)
-    .map(({ item }) => item);
-}
 
 function dealBoard(boardIndex, getRandom) {
   const size = BOARD_SIZES[Math.min(boardIndex, BOARD_SIZES.length - 1)];

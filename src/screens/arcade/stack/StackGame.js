@@ -16,7 +16,7 @@ import { brand, withOpacity } from '../../../theme';
 import { GameStage } from '../GameStage';
 import { STAGE_VIEW_BOX } from '../stageSize';
 import { useGameLoop } from '../useGameLoop';
-import { createStackGame, dropBlock, getSliderLeft } from './stackRules';
+import { createStackGame, dropBlock, getSliderLeft, getTopWidthPercent } from './stackRules';
 
 const FLOOR_HEIGHT = 30;
 const GROUND_HEIGHT = 40;
@@ -170,10 +170,15 @@ export function StackGame({ isRunning, onScore, onGameOver }) {
   return (
     <GameStage
       label={t('arcade.games.stack.action')}
+      description={t('arcade.games.stack.state', {
+        count: game.floors.length,
+        percent: getTopWidthPercent(game),
+      })}
       hint={game.score === 0 && t('arcade.games.stack.action')}
       skyColors={SKY_COLORS}
       overlay={streakLabel}
       onTap={handleTap}
+      onActivate={handleTap}
     >
       {(scale) => (
         <>

@@ -29,6 +29,9 @@ export function getSliderLeft(floorCount, width, elapsedMs) {
   return Math.abs((distance % (2 * range)) - range) - OVERSHOOT;
 }
 
+export const getTopWidthPercent = (game) =>
+  Math.ceil((100 * game.floors.at(-1).width) / BASE_WIDTH);
+
 function placePerfectly(game, topFloor) {
   const perfectStreak = game.perfectStreak + 1;
   const growth =

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Section, Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { radius, spacing } from '../../../theme';
-import { Artwork } from '../Artwork';
+import { CoverImage } from '../CoverImage';
 
 const RELEASE_COUNT = 6;
 const COVER_SIZE = 136;
@@ -20,7 +20,7 @@ export function NewReleases({ tracks, onPlay }) {
       >
         {tracks.slice(0, RELEASE_COUNT).map((track) => (
           <Touchable key={track.id} onPress={() => onPlay(track)} style={styles.release}>
-            <Artwork item={track} style={styles.cover} />
+            <CoverImage item={track} style={styles.cover} />
             <Text variant="strong" numberOfLines={1}>
               {localize(track, 'title')}
             </Text>

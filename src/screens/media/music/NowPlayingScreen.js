@@ -5,7 +5,7 @@ import { DarkScene } from '../../../components/DarkScene';
 import { Card, Column, EmptyState, ListRow, Notice, Screen, Text } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { brand, radius, spacing, withOpacity } from '../../../theme';
-import { Artwork } from '../Artwork';
+import { CoverImage } from '../CoverImage';
 import { getCurrentTrack, getUpcomingTracks } from './musicQueue';
 import { useMusicStore } from './musicStore';
 import { PlayerControls } from './PlayerControls';
@@ -19,7 +19,7 @@ const MAX_COVER_HEIGHT_RATIO = 0.38;
 function Backdrop({ track }) {
   return (
     <>
-      <Artwork item={track} blurRadius={BACKDROP_BLUR_RADIUS} style={StyleSheet.absoluteFill} />
+      <CoverImage item={track} blurRadius={BACKDROP_BLUR_RADIUS} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={BACKDROP_SHADES} style={StyleSheet.absoluteFill} />
     </>
   );
@@ -34,10 +34,15 @@ function Player({ queue, onBrowse }) {
   const [nextTrack] = getUpcomingTracks(queue);
   const coverSize = Math.min(width - 2 * spacing.xxl, height * MAX_COVER_HEIGHT_RATIO);
 
+  function browseFromQueue() {
+    setIsQueueOpen(false);
+    onBrowse();
+  }
+
   return (
     <Screen title={t('media.nowPlaying')} backdrop={<Backdrop track={track} />}>
       <Column align="center" justify="center" style={styles.coverArea}>
-        <Artwork
+        <CoverImage
           item={track}
           style={{ width: coverSize, height: coverSize, borderRadius: radius.hero }}
         />
@@ -65,7 +70,11 @@ function Player({ queue, onBrowse }) {
         />
       </Card>
       {isQueueOpen && (
-        <QueueSheet queue={queue} onBrowse={onBrowse} onClose={() => setIsQueueOpen(false)} />
+        <QueueSheet
+          queue={queue}
+          onBrowse={browseFromQueue}
+          onClose={() => setIsQueueOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme';
-import { Artwork } from '../Artwork';
+import { CoverImage } from '../CoverImage';
 
 /** A track's cover and title as one button, with further buttons as `children`. */
 export function TrackRow({ track, subtitle, isCurrent = false, label, onPress, children }) {
@@ -10,7 +10,7 @@ export function TrackRow({ track, subtitle, isCurrent = false, label, onPress, c
   return (
     <Row gap={null}>
       <Touchable label={label} onPress={onPress} style={styles.button}>
-        <Artwork item={track} style={styles.cover} />
+        <CoverImage item={track} style={styles.cover} />
         <Column isFlexible>
           <Row gap="xs">
             {isCurrent && <Icon name="bar-chart-2" size={15} tone="primary" />}

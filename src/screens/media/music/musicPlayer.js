@@ -31,6 +31,9 @@ function buildSource(track) {
 }
 
 function handleTrackEnd() {
+  // iOS plays a skipped track on until the next one has loaded.
+  if (pendingReplacementCount > 0) return;
+
   const { queue, repeatMode } = getState();
   const nextTrack =
     repeatMode === 'one'

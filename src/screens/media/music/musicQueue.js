@@ -1,3 +1,5 @@
+import { shuffleItems } from '../../../lib/shuffleItems';
+
 /**
  * @typedef {object} Queue A track occurs at most once.
  * @property {object[]} tracks In playing order.
@@ -29,10 +31,7 @@ export function findAdjacentTrack(queue, offset, canWrap) {
 
 /** Puts the current track first and the others in random order. */
 export function shuffleQueue(queue, getRandom = Math.random) {
-  const otherTracks = omitTrack(queue.tracks, queue.currentId)
-    .map((track) => ({ track, sortKey: getRandom() }))
-    .sort((left, right) => left.sortKey - right.sortKey)
-    .map(({ track }) => track);
+  const otherTracks = shuffleItems(omitTrack(queue.tracks, queue.currentId), getRandom);
   return {
     ...queue,
     tracks: [getCurrentTrack(queue), ...otherTracks],

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Text } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { brand, radius, spacing, withOpacity } from '../../../theme';
-import { Artwork } from '../Artwork';
+import { CoverImage } from '../CoverImage';
 import { TIME_UPDATE_INTERVAL_MS, VideoPlayback } from './VideoPlayback';
 
 const CAPTION_SHADES = [
@@ -36,7 +36,7 @@ export function VideoPage({ video, height, isLoaded, isActive, isMuted }) {
 
   return (
     <View style={{ height }}>
-      <Artwork item={video} style={StyleSheet.absoluteFill} />
+      <CoverImage item={video} style={StyleSheet.absoluteFill} />
       {isLoaded && (
         <VideoPlayback
           key={retryCount}

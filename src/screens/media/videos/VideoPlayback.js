@@ -3,10 +3,11 @@ import { VideoView, useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Column, EmptyState, Touchable } from '../../../components/ui';
+import { useAppLeave } from '../../../hooks/useAppLeave';
 import { useFormat } from '../../../hooks/useFormat';
 import { toApiUrl } from '../../../lib/api/apiClient';
 import { brand, radius, withOpacity } from '../../../theme';
-import { Artwork } from '../Artwork';
+import { CoverImage } from '../CoverImage';
 import { pauseMusic } from '../music/musicPlayer';
 import { TransportIcon } from '../TransportIcon';
 
@@ -17,6 +18,8 @@ const FORWARD_BUFFER_SEC = 6;
 
 function configurePlayer(player) {
   player.loop = true;
+  // With the default of iOS, even a muted video stops another app's audio.
+  player.audioMixingMode = 'auto';
   player.bufferOptions = { preferredForwardBufferDuration: FORWARD_BUFFER_SEC };
 }
 
@@ -71,6 +74,8 @@ export function VideoPlayback({ video, isActive, isMuted, onProgress, onRetry })
   );
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
   useEffect(() => (isActive ? startPlayer(player) : pausePlayer(player)), [player, isActive]);
+  // Android pauses only a video that is playing, so one that buffers would start in the background.
+  useAppLeave(() => pausePlayer(player));
 
   return (
     <>
@@ -84,7 +89,7 @@ export function VideoPlayback({ video, isActive, isMuted, onProgress, onRetry })
         onFirstFrameRender={() => setHasFirstFrame(true)}
         style={styles.video}
       />
-      {!hasFirstFrame && <Artwork item={video} style={StyleSheet.absoluteFill} />}
+      {!hasFirstFrame && <CoverImage item={video} style={StyleSheet.absoluteFill} />}
       {isActive && status !== 'error' && (
         <PlaybackToggle player={player} isLoading={status !== 'readyToPlay'} />
       )}

@@ -3,7 +3,7 @@ import { toApiUrl } from '../../lib/api/apiClient';
 import { useTheme } from '../../theme';
 
 /** The cover or poster of a media item. Decorative: its title is beside it. */
-export function Artwork({ item, style, ...props }) {
+export function CoverImage({ item, style, ...props }) {
   const { colors } = useTheme();
   return (
     <Image
