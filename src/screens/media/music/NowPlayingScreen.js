@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DarkScene } from '../../../components/DarkScene';
 import { Card, Column, EmptyState, ListRow, Notice, Screen, Text } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
@@ -14,7 +15,9 @@ import { SeekBar } from './SeekBar';
 
 const BACKDROP_BLUR_RADIUS = 60;
 const BACKDROP_SHADES = [withOpacity(brand.ink, 0.5), withOpacity(brand.ink, 0.86), brand.ink];
-const MAX_COVER_HEIGHT_RATIO = 0.38;
+const MIN_COVER_SIZE = 112;
+/** The height of everything on the screen but the cover and the safe areas. */
+const RESERVED_HEIGHT = 450;
 
 function Backdrop({ track }) {
   return (
@@ -25,14 +28,20 @@ function Backdrop({ track }) {
   );
 }
 
+function useCoverSize() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const freeHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  return Math.max(MIN_COVER_SIZE, Math.min(width - 2 * spacing.xxl, freeHeight));
+}
+
 function Player({ queue, onBrowse }) {
   const { t, localize } = useFormat();
-  const { width, height } = useWindowDimensions();
+  const coverSize = useCoverSize();
   const hasFailed = useMusicStore(({ status }) => status === 'error');
   const [isQueueOpen, setIsQueueOpen] = useState(false);
   const track = getCurrentTrack(queue);
   const [nextTrack] = getUpcomingTracks(queue);
-  const coverSize = Math.min(width - 2 * spacing.xxl, height * MAX_COVER_HEIGHT_RATIO);
 
   function browseFromQueue() {
     setIsQueueOpen(false);
