@@ -74,6 +74,8 @@ captureScreen('music-player', {
   },
 });
 
+captureScreen('short-music-player', { path: '/music', height: 568, act: openPlayer });
+
 captureScreen('music-player-failed', {
   path: '/music',
   height: 640,

@@ -8,7 +8,7 @@ import { Card, Column, ErrorNotice, QueryView, Row, Text } from '../../component
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { useGemHunt } from '../../hooks/useGames';
-import { brand, radius, spacing, withOpacity } from '../../theme';
+import { brand, radius, withOpacity } from '../../theme';
 import { DigBoard, LAST_GUIDED_LEVEL } from './DigBoard';
 import { Gem, getGemColor } from './Gem';
 import { LevelResult } from './LevelResult';
@@ -117,7 +117,6 @@ const styles = StyleSheet.create({
   // Two lines, so that a change of hint does not move the board under a finger.
   hint: { minHeight: 52 },
   counter: {
-    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
