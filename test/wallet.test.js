@@ -185,6 +185,7 @@ describe('Send', () => {
 
     await confirmTransfer();
 
+    expect(screen.queryByText('Enter your wallet PIN')).not.toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: '5' })).not.toBeOnTheScreen();
   });
 

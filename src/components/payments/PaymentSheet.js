@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useWallet } from '../../hooks/useWallet';
 import { useIsBalanceHidden } from '../../lib/balanceVisibility';
 import { getSecretField, isSamePayment } from '../../lib/payments';
 import { usePaymentsStore } from '../../lib/stores/paymentsStore';
@@ -122,6 +123,7 @@ function OpenPaymentSheet({ payment, children }) {
   const { t } = useFormat();
   const { draft, attempt, submit, close } = payment;
   const [isEnteringPin, setIsEnteringPin] = useState(false);
+  const wallet = useWallet({ enabled: isEnteringPin }).data;
   const [voucherPinText, setVoucherPinText] = useState('');
   const { request } = draft;
   const secretField = getSecretField(request);
@@ -144,8 +146,9 @@ function OpenPaymentSheet({ payment, children }) {
   }
 
   if (isEnteringPin) {
+    const canEnterPin = wallet === undefined || wallet?.status === 'active';
     return (
-      <Sheet title={t('payment.enterPin')} {...sheetProps}>
+      <Sheet title={t(canEnterPin ? 'payment.enterPin' : 'payment.payment')} {...sheetProps}>
         <Summary request={request} />
         <WalletPinEntry attempt={attempt} onComplete={submitPin} onClose={close} />
       </Sheet>
