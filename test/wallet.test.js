@@ -281,3 +281,12 @@ describe('Top up', () => {
     expect(screen.getByLabelText('NRC number')).toBeOnTheScreen();
   });
 });
+
+test('going back from a transfer with a typed note asks first', async () => {
+  await phone.launch({ link: SEND_LINK });
+  await typeText('Note (optional)', 'Bus tickets');
+
+  await press('Back');
+
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});

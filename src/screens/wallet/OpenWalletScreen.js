@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import {
   Button,
   Notice,
@@ -81,6 +82,7 @@ export function OpenWalletScreen({ navigation }) {
           <NewPinEntry submission={opening} onComplete={opening.mutate} />
         </Sheet>
       )}
+      <DiscardGuard hasInput={Boolean(name || nrcDigits) && !isChoosingPin} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { PaymentSheet } from '../../components/payments/PaymentSheet';
 import { PhoneNumberField } from '../../components/PhoneNumberField';
 import { Button, ErrorNotice, IconButton, Screen, TextField } from '../../components/ui';
@@ -90,6 +91,7 @@ function SendMoney({ title, wallet, config, params }) {
         onChangeText={(text) => updateForm({ note: text })}
       />
       <PaymentSheet payment={payment} />
+      <DiscardGuard hasInput={Boolean(typedAmountText || note)} />
     </Screen>
   );
 }

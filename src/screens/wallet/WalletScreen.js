@@ -57,10 +57,9 @@ function PendingCashOutCard({ amountMMK }) {
   );
 }
 
-function WalletOverview({ wallet }) {
+function WalletOverview({ wallet, historyQuery }) {
   const { t, formatDay } = useFormat();
   const { openScreen } = useOpenScreen();
-  const historyQuery = useWalletHistory();
   const entries = getQueryItems(historyQuery);
   const cashOut = entries.find(isPendingCashOut)?.transaction;
   const tiles = ACTIONS.map(({ key, icon, screenName }) => ({
@@ -96,6 +95,8 @@ export function WalletScreen() {
   const { t } = useFormat();
   const { openScreen } = useOpenScreen();
   const query = useWallet();
+  // Starts beside the wallet's request, which saves a round trip on a weak network.
+  const historyQuery = useWalletHistory(undefined, { enabled: query.data !== null });
   useFocusEffect(refetchStaleWalletQueries);
 
   const headerButtons = (
@@ -125,7 +126,13 @@ export function WalletScreen() {
       onRefresh={refreshQueries}
     >
       <QueryView query={query} skeletonHeights={[160, 80, 264]}>
-        {(wallet) => (wallet ? <WalletOverview wallet={wallet} /> : <WalletWelcome />)}
+        {(wallet) =>
+          wallet ? (
+            <WalletOverview wallet={wallet} historyQuery={historyQuery} />
+          ) : (
+            <WalletWelcome />
+          )
+        }
       </QueryView>
     </Screen>
   );
