@@ -28,7 +28,7 @@ export function buildStroke(d, stroke, strokeWidth, opacity) {
 }
 
 /** Silhouettes that stand on the origin and are about 100 units high. */
-export const SILHOUETTES = {
+const SILHOUETTES = {
   pagoda: 'M-46 0v-9h8v-9h8v-8h7c0-15 6-25 15-30l4-18 4-30 4 30 4 18c9 5 15 15 15 30h7v8h8v9h8v9Z',
   pine: 'M-4 0v-14h-26l20-28h-13l16-26h-9l16-32 16 32h-9l16 26h-13l20 28h-26v14Z',
   palm: 'M-3 0c3-28 4-52 1-72-12 0-22 6-28 16 0-12 8-21 20-24-8-4-18-4-27 0 7-10 20-12 31-6-2-8-8-13-15-15 11-3 20 3 23 13 5-9 14-13 24-10-7 3-12 7-15 13 11-4 22-1 28 8-9-3-18-3-26 0 10 4 16 12 16 23-6-10-14-16-25-18 4 22 3 46 0 72Z',

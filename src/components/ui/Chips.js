@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { brand, radius, spacing, useTheme } from '../../theme';
+import { HorizontalScroller } from './HorizontalScroller';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,18 +36,7 @@ export function ChipGroup({ label, options, value, onChange, canWrap = false }) 
       ))}
     </Row>
   );
-  if (canWrap) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return canWrap ? chips : <HorizontalScroller>{chips}</HorizontalScroller>;
 }
 
 const styles = StyleSheet.create({
@@ -57,6 +47,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.pill,
   },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
-  scrollerContent: { paddingHorizontal: spacing.gutter },
 });

@@ -8,6 +8,7 @@ export * from './ConfirmSheet';
 export * from './DetailRows';
 export * from './EmptyState';
 export * from './GroupedRow';
+export * from './HorizontalScroller';
 export * from './Icon';
 export * from './IconBadge';
 export * from './IconButton';

@@ -1,5 +1,4 @@
-import { HorizontalScroller } from '../../components/HorizontalScroller';
-import { Button } from '../../components/ui';
+import { HorizontalScroller, Button } from '../../components/ui';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 
 /** A chip with a `link` opens its screen; one with a `topic` asks the assistant. */

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { HorizontalScroller } from '../../components/HorizontalScroller';
-import { Column, Row, Text, Touchable } from '../../components/ui';
+import { HorizontalScroller, Column, Row, Text, Touchable } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
 import { fetchRecentRecipients } from '../../lib/api/walletClient';
 import { normalizeDigits } from '../../lib/contract';

@@ -17,7 +17,7 @@ const insertAt = (tracks, index, track) => [
 
 export const createQueue = (tracks, currentId) => ({ tracks, currentId, unshuffledIds: null });
 
-export const getCurrentIndex = (queue) => findTrackIndex(queue.tracks, queue.currentId);
+const getCurrentIndex = (queue) => findTrackIndex(queue.tracks, queue.currentId);
 
 export const getCurrentTrack = (queue) => queue.tracks[getCurrentIndex(queue)];
 

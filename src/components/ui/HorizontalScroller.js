@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+import { spacing } from '../../theme';
 
 /** A row that scrolls sideways under the screen's gutters. */
 export function HorizontalScroller({ children }) {
