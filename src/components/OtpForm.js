@@ -2,11 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useCountdown } from '../hooks/useCountdown';
 import { useFormat } from '../hooks/useFormat';
-import { SECOND_MS } from '../lib/contract';
+import { OTP_DIGIT_COUNT, SECOND_MS } from '../lib/contract';
 import { playErrorHaptic } from '../lib/haptics';
 import { Button, CodeInput, Column, EmptyState, ErrorNotice, Text, showToast } from './ui';
-
-const OTP_DIGIT_COUNT = 6;
 
 const getTimeAfter = (seconds) => Date.now() + seconds * SECOND_MS;
 

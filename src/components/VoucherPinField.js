@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormat } from '../hooks/useFormat';
-import { VOUCHER_PIN_DIGIT_COUNT, groupVoucherPin, parseVoucherPin } from '../lib/voucherPin';
-import { normalizeDigits } from '../lib/contract';
+import { groupVoucherPin, parseVoucherPin } from '../lib/voucherPin';
+import { VOUCHER_PIN_DIGIT_COUNT, normalizeDigits } from '../lib/contract';
 import { Button, Sheet, TextField } from './ui';
 
 export function VoucherPinField({ value, onChangeText, ...props }) {

@@ -1,6 +1,7 @@
 // The app's one import of the dependency-free code that it shares with the server.
 export * from '../../server/src/contract/arcade-reward';
 export * from '../../server/src/contract/custom-pack-price';
+export * from '../../server/src/contract/digit-counts';
 export * from '../../server/src/contract/digits';
 export * from '../../server/src/contract/format';
 export * from '../../server/src/contract/gem-grid';

@@ -1,6 +1,4 @@
-import { normalizeDigits } from './contract';
-
-export const VOUCHER_PIN_DIGIT_COUNT = 16;
+import { VOUCHER_PIN_DIGIT_COUNT, normalizeDigits } from './contract';
 
 /** Returns the digits of a complete card PIN as typed, or undefined. */
 export function parseVoucherPin(text) {

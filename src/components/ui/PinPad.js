@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { WALLET_PIN_DIGIT_COUNT } from '../../lib/contract';
 import { playTapHaptic } from '../../lib/haptics';
 import { brand, radius, spacing, useTheme } from '../../theme';
 import { IconButton } from './IconButton';
@@ -8,7 +9,6 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const PIN_LENGTH = 6;
 const DIGIT_ROWS = ['123', '456', '789'];
 
 /** Collects a PIN without the system keyboard, calls `onComplete(pin)` and clears itself. */
@@ -20,8 +20,8 @@ export function PinPad({ onComplete, isLoading = false, isDisabled = false }) {
   function addDigit(digit) {
     playTapHaptic();
     const nextPin = pin + digit;
-    setPin(nextPin.length < PIN_LENGTH ? nextPin : '');
-    if (nextPin.length === PIN_LENGTH) onComplete(nextPin);
+    setPin(nextPin.length < WALLET_PIN_DIGIT_COUNT ? nextPin : '');
+    if (nextPin.length === WALLET_PIN_DIGIT_COUNT) onComplete(nextPin);
   }
 
   const renderKey = (digit) => (
@@ -34,7 +34,7 @@ export function PinPad({ onComplete, isLoading = false, isDisabled = false }) {
       <Text variant="heading">{digit}</Text>
     </Touchable>
   );
-  const dots = Array.from({ length: PIN_LENGTH }, (_, index) => (
+  const dots = Array.from({ length: WALLET_PIN_DIGIT_COUNT }, (_, index) => (
     <View
       key={index}
       style={[styles.dot, index < pin.length ? styles.filledDot : { borderColor: colors.outline }]}

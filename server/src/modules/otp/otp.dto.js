@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { OTP_DIGIT_COUNT } from '../../contract/digit-counts.js';
 import { digitsField } from '../../shared/http/fields.js';
-import { OTP_DIGIT_COUNT } from './otp.service.js';
 
 export const otpCodeField = () => digitsField(OTP_DIGIT_COUNT);
 

@@ -1,3 +1,4 @@
+import { OTP_DIGIT_COUNT } from '../../contract/digit-counts.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, addMilliseconds } from '../../contract/myanmar-time.js';
 import { runTransaction } from '../../shared/db/database.js';
 import { generateDigits, hashSecret } from '../../shared/secrets.js';
@@ -5,8 +6,6 @@ import { assertNotLocked, verifyAttempt } from '../limits/attempts.service.js';
 import { consumeQuota, releaseQuota } from '../limits/quotas.service.js';
 import { otpErrors } from './otp.errors.js';
 import * as repository from './otp.repository.js';
-
-export const OTP_DIGIT_COUNT = 6;
 
 const CODE_VALIDITY_MS = 5 * MINUTE_MS;
 const RESEND_AFTER_SECONDS = 60;

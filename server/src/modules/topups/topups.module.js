@@ -1,5 +1,5 @@
+import { VOUCHER_PIN_DIGIT_COUNT } from '../../contract/digit-counts.js';
 import { TOPUP_RANGE_MMK } from '../vouchers/vouchers.dto.js';
-import { VOUCHER_PIN_DIGIT_COUNT } from '../vouchers/vouchers.service.js';
 import { topupConfigDto } from './topups.dto.js';
 import { topupRoutes } from './topups.routes.js';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { VOUCHER_PIN_DIGIT_COUNT } from '../../contract/digit-counts.js';
 import { digitsField, integerField, listOf } from '../../shared/http/fields.js';
-import { VOUCHER_PIN_DIGIT_COUNT } from './vouchers.service.js';
 
 const MAX_BATCH_SIZE = 10_000;
 

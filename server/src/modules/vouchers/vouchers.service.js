@@ -1,11 +1,10 @@
+import { VOUCHER_PIN_DIGIT_COUNT } from '../../contract/digit-counts.js';
 import { HOUR_MS } from '../../contract/myanmar-time.js';
 import { runTransaction } from '../../shared/db/database.js';
 import { generateDigits, hashSecret } from '../../shared/secrets.js';
 import { verifyAttempt } from '../limits/attempts.service.js';
 import { voucherErrors } from './vouchers.errors.js';
 import * as repository from './vouchers.repository.js';
-
-export const VOUCHER_PIN_DIGIT_COUNT = 16;
 
 const SERIAL_DIGIT_COUNT = 10;
 const MAX_WRONG_PINS = 5;
